@@ -1,0 +1,46 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { InferenceSession, Tensor } from 'onnxruntime-node';
+import sharp from 'sharp';
+
+import type { VisionHost } from './host';
+
+const ASSETS = join(__dirname, '../../assets');
+
+interface NodeHostOptions {
+  threads?: number;
+  /** Where the face embedding model was built. */
+  generated?: string;
+}
+
+export function createNodeHost({
+  threads = 1,
+  generated = join(ASSETS, 'generated'),
+}: NodeHostOptions = {}): VisionHost {
+  sharp.concurrency(threads);
+  sharp.cache(false);
+  return {
+    Tensor,
+    async open(model) {
+      const file = [join(ASSETS, 'models'), generated]
+        .map((folder) => join(folder, `${model}.onnx`))
+        .find(existsSync);
+      return file
+        ? InferenceSession.create(file, {
+            intraOpNumThreads: threads,
+            interOpNumThreads: 1,
+            logSeverityLevel: 3,
+          })
+        : null;
+    },
+    async decode(jpeg) {
+      const { data, info } = await sharp(jpeg)
+        .toColourspace('srgb')
+        .ensureAlpha()
+        .raw()
+        .toBuffer({ resolveWithObject: true });
+      return { rgba: data, width: info.width, height: info.height };
+    },
+  };
+}
