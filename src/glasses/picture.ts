@@ -7,8 +7,7 @@ const SHORT_SIDE = 1944;
 
 /** Checks a JPEG's header, so that nothing oversized is ever decoded. Throws with the cause. */
 export function toPicture(jpeg: Uint8Array): Picture {
-  // The library ignores a view's offset, so it gets a copy of its own.
-  const size = imageDimensionsFromData(new Uint8Array(jpeg));
+  const size = imageDimensionsFromData(jpeg);
   if (size?.type !== 'jpeg' || !size.width || !size.height) throw new Error('Not a JPEG picture');
   const { width, height } = size;
   if (Math.max(width, height) > LONG_SIDE || Math.min(width, height) > SHORT_SIDE) {

@@ -1,0 +1,44 @@
+import type { Box, Picture } from '@/ports/vision';
+
+export type ModeName = 'things' | 'read' | 'faces' | 'enrol' | 'walk';
+export type Band = 'near' | 'mid' | 'far';
+
+export interface Outline {
+  box: Box;
+  label?: string;
+}
+
+export type Errand = { kind: 'count'; notes: number[] } | { kind: 'find'; label: string };
+
+export interface ModeState {
+  active: ModeName | null;
+  paused: boolean;
+  /** Held in memory only. */
+  view: { picture: Picture; outlines: Outline[] } | null;
+  errand: Errand | null;
+  obstacle: { name: string; band: Band } | null;
+  enrolled: { taken: number; wanted: number } | null;
+}
+
+export const NO_MODE: ModeState = {
+  active: null,
+  paused: false,
+  view: null,
+  errand: null,
+  obstacle: null,
+  enrolled: null,
+};
+
+export interface ReadingLine {
+  text: string;
+  doubtful?: boolean;
+  unclearNumbers?: string[];
+}
+
+export interface Reading {
+  lines: ReadingLine[];
+  index: number;
+  status: 'playing' | 'paused' | 'finished';
+}
+
+export const NO_READING: Reading = { lines: [], index: 0, status: 'finished' };
