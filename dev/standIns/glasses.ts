@@ -1,7 +1,7 @@
 import { createNanoEvents } from 'nanoevents';
 import { createStore } from 'zustand/vanilla';
 
-import { encodeFrame, encodeJsonFrame, FRAME } from '@/glasses/frames';
+import { CRC_BYTES, encodeFrame, encodeJsonFrame, FRAME, HEADER_BYTES } from '@/glasses/frames';
 import type { Clock } from '@/ports/clock';
 import type { SerialPort } from '@/ports/serial';
 
@@ -34,8 +34,6 @@ export interface GlassesState {
 }
 
 const EXPOSURE_MS = 100;
-const HEADER_BYTES = 5;
-const CRC_BYTES = 2;
 const UNSUPPORTED_HARDWARE = 1;
 
 /** The header of a 640×480 JPEG with no pixels: enough for the canned vision. */

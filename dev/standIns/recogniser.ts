@@ -47,16 +47,24 @@ export function createRecogniser(
   }));
   const { getState: get, setState: set } = store;
   let endOwed = false;
+  let inPhrase = false;
   let stopWaiting: Cancel | undefined;
 
   function end(reason: ListenEnd) {
     if (!get().listening) return;
     stopWaiting?.();
+    inPhrase = false;
     set({ listening: null });
     clock.after(0, () => {
       endOwed = false;
       events.emit('event', { type: 'ended', reason });
     });
+  }
+
+  function beginPhrase() {
+    if (inPhrase || !get().listening) return;
+    inPhrase = true;
+    events.emit('event', { type: 'voice-began' });
   }
 
   function endIfUnable() {
@@ -90,11 +98,14 @@ export function createRecogniser(
   return {
     ...store,
     port,
+    /** The wearer starts to speak; `say` then ends the phrase. */
+    beginPhrase,
     /** The wearer says a phrase, likeliest wording first. False if nothing was listening. */
     say(...alternatives: string[]): boolean {
       const { listening } = get();
       if (!listening) return false;
-      events.emit('event', { type: 'voice-began' });
+      beginPhrase();
+      inPhrase = false;
       events.emit('event', { type: 'heard', alternatives });
       if (!listening.continuous) end('quiet');
       return true;
