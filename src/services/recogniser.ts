@@ -1,4 +1,5 @@
 import type { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+import { createNanoEvents } from 'nanoevents';
 
 import type { Phone } from '@/ports/phone';
 import type { ListenEnd, ListenRequest, Recogniser, RecogniserEvent } from '@/ports/recogniser';
@@ -30,13 +31,10 @@ export function createRecogniser(
   phone: Pick<Phone, 'onEvent'>,
   apiLevel: number,
 ): Recogniser {
-  const listeners = new Set<(event: RecogniserEvent) => void>();
+  const events = createNanoEvents<{ event(event: RecogniserEvent): void }>();
+  const emit = (event: RecogniserEvent) => events.emit('event', event);
   let attempt: Attempt | null = null;
   let offHook = false;
-
-  function emit(event: RecogniserEvent) {
-    for (const listener of [...listeners]) listener(event);
-  }
 
   // Below Android 13 the library only prefers to stay offline, and sound may still be uploaded.
   function worksOnDevice(): boolean {
@@ -130,9 +128,6 @@ export function createRecogniser(
       await engine.androidTriggerOfflineModelDownload({ locale });
     },
 
-    onEvent(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    onEvent: (listener) => events.on('event', listener),
   };
 }
