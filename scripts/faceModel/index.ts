@@ -1,0 +1,53 @@
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { fromBinary, toBinary } from '@bufbuild/protobuf';
+import { ModelProtoSchema, TensorProto_DataLocation } from 'onnx-buf';
+import writeFileAtomic from 'write-file-atomic';
+
+import { getWeights, ROOT, sha256, type WeightsSource } from './weights';
+
+/** The warp, network and calibration, as ONNX whose weights are offsets into dlib's file. */
+export const SKELETON = join(__dirname, 'skeleton.onnx');
+
+interface FaceModelOptions extends WeightsSource {
+  /** Where the model goes. */
+  folder?: string;
+}
+
+/** Builds the face embedding model unless it is up to date, and gives its path. */
+export async function ensureFaceModel({
+  folder = join(ROOT, 'assets/generated'),
+  ...source
+}: FaceModelOptions = {}): Promise<string> {
+  const file = join(folder, 'faces-embedding.onnx');
+  const stampFile = join(folder, 'faces-embedding.sha256');
+  const skeleton = await readFile(SKELETON);
+  const stampOf = (model: Uint8Array) => sha256(Buffer.concat([skeleton, model]));
+
+  const built = [file, stampFile].every(existsSync);
+  if (built && stampOf(await readFile(file)) === (await readFile(stampFile, 'utf8'))) return file;
+
+  // Should the build fail, an outdated model must not pass for the current one.
+  await rm(file, { force: true });
+  const model = fillIn(skeleton, await getWeights(source));
+  await mkdir(folder, { recursive: true });
+  await writeFileAtomic(file, Buffer.from(model));
+  await writeFileAtomic(stampFile, stampOf(model));
+  return file;
+}
+
+function fillIn(skeleton: Uint8Array, weights: Uint8Array): Uint8Array {
+  const model = fromBinary(ModelProtoSchema, skeleton);
+  for (const tensor of model.graph?.initializer ?? []) {
+    if (tensor.dataLocation !== TensorProto_DataLocation.EXTERNAL) continue;
+    const { offset, length } = Object.fromEntries(
+      tensor.externalData.map(({ key, value }) => [key, Number(value)]),
+    );
+    tensor.rawData = new Uint8Array(weights.subarray(offset, offset + length));
+    tensor.dataLocation = TensorProto_DataLocation.DEFAULT;
+    tensor.externalData = [];
+  }
+  return toBinary(ModelProtoSchema, model);
+}
