@@ -1,0 +1,10 @@
+import type { Clock } from '@/ports/clock';
+
+export const browserClock: Clock = {
+  now: () => performance.now(),
+  date: () => new Date(),
+  after(ms, run) {
+    const timer = setTimeout(run, Math.ceil(ms));
+    return () => clearTimeout(timer);
+  },
+};
