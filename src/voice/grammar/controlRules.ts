@@ -1,0 +1,143 @@
+import type { Kind } from './lexicon';
+import { rule, way } from './rule';
+
+export const ASKING: Kind[] = ['what', 'is', 'say', 'my', 'to'];
+export const GOING: Kind[] = ['start', 'open', 'go', 'on', 'change', 'to', 'mode', 'screen'];
+const SPEAKING: Kind[] = ['say', 'read'];
+const PACING: Kind[] = [...SPEAKING, 'speed', 'speech', 'to'];
+// prettier-ignore
+const ACTIVITIES: Kind[] = [
+  ...SPEAKING, 'speaking', 'speech', 'mode', 'walk', 'things', 'face', 'detect', 'find', 'count',
+  'money', 'obstacle', 'describe', 'dative',
+];
+
+export const IDIOM = rule({ intent: 'none' }, way(['idiom']));
+
+export const HELP = rule(
+  { intent: 'help' },
+  way(['help'], 'say', 'open', 'my', 'list', 'screen'),
+  way(['commands'], ASKING, 'help', 'open', 'list', 'all', 'speech', 'read'),
+);
+
+export const STATUS = rule(
+  { intent: 'status' },
+  way(['status'], ASKING, 'howMuch', 'open', 'glasses', 'connect', 'detect'),
+  way(['connected', ['glasses', 'is', 'what']], ASKING),
+);
+
+export const STOP = rule(
+  { intent: 'stop' },
+  way([['stop', 'off']], ACTIVITIES, 'all'),
+  way(['end', ACTIVITIES]),
+);
+
+export const PAUSE = rule({ intent: 'pause' }, way(['pause'], ACTIVITIES));
+
+export const RESUME = rule(
+  { intent: 'resume' },
+  way(['resume'], ACTIVITIES, 'again', 'ahead'),
+  way(['again', ['start', 'on']], SPEAKING),
+  way(['ahead', SPEAKING]),
+);
+
+export const REPEAT = rule(
+  { intent: 'repeat' },
+  way([['repeat', 'again']], SPEAKING, 'line', 'last', 'one', 'dative'),
+);
+
+export const BACK = rule(
+  { intent: 'back' },
+  way(['back'], 'go', 'screen'),
+  way([['previous', 'last'], 'screen'], 'go', 'back', 'to', 'open'),
+);
+
+export const LINES = [
+  rule(
+    { intent: 'next_line' },
+    way(['next'], SPEAKING, 'line', 'go', 'to', 'one'),
+    way([['ahead', 'skip'], 'line'], SPEAKING, 'next', 'go', 'to', 'one'),
+  ),
+  rule(
+    { intent: 'previous_line' },
+    way(['previous'], SPEAKING, 'line', 'go', 'to', 'one', 'back', 'again', 'repeat'),
+    way([['back', 'last'], 'line'], SPEAKING, 'go', 'to', 'one'),
+  ),
+];
+
+export const PACE = [
+  rule(
+    { intent: 'slower' },
+    way(['tooFast'], 'is', 'speaking', 'speed'),
+    way(['tooFast', ['slow', 'less']], PACING, 'is', 'speaking'),
+    way(['slow'], PACING, 'more'),
+    way(['speed', 'less'], PACING, 'speaking', 'more'),
+  ),
+  rule(
+    { intent: 'faster' },
+    way(['tooSlow'], 'is', 'speaking', 'speed'),
+    way(['tooSlow', ['fast', 'hurry', 'more']], PACING, 'is', 'speaking'),
+    way(['fast'], PACING, 'more'),
+    way(['hurry', [...SPEAKING, 'more']], 'to'),
+    way(['speed', 'more'], PACING, 'speaking'),
+  ),
+];
+
+export const TRY_AGAIN = rule(
+  { intent: 'try_again' },
+  way(['try', 'again'], 'connect', 'one'),
+  way(['retry']),
+);
+
+export const UNDO = rule(
+  { intent: 'undo' },
+  way(['undo'], 'last', 'previous', 'money', 'number', 'one'),
+  way(
+    [
+      ['remove', 'delete', 'cancel'],
+      ['last', 'previous'],
+      ['money', 'number', 'one'],
+    ],
+    'dative',
+  ),
+);
+
+export const KEYBOARD = rule({ intent: 'keyboard' }, way(['keyboard'], GOING));
+export const SAVE = rule({ intent: 'save' }, way(['save']));
+export const SKIP = rule({ intent: 'skip' }, way(['skip'], 'one', 'screen'));
+export const CANCEL = rule({ intent: 'cancel' }, way(['cancel']));
+
+const CONFIRMED: Kind[] = ['save', 'delete', 'remove', 'clear', 'call', 'phone'];
+const READ_BACK: Kind[] = ['is', 'my', 'name', 'number', 'all'];
+
+/** No comes first: where an answer could be either, refusing does no harm. */
+export const ANSWERS = [
+  rule(
+    { intent: 'no' },
+    way([['no', 'wrong']], READ_BACK, 'change', 'again', 'try'),
+    way(['not', 'correct'], READ_BACK, 'no'),
+    way(['no', 'not'], READ_BACK, CONFIRMED),
+  ),
+  rule(
+    { intent: 'yes' },
+    way([['yes', 'okay']], 'is'),
+    way(['correct'], READ_BACK, 'yes', 'okay'),
+    way(['yes'], CONFIRMED, READ_BACK, 'correct', 'okay', 'resume'),
+  ),
+];
+
+const THE_CALL: Kind[] = ['call', 'phone'];
+const ENDING_A_CALL = [
+  way(['hangUp'], THE_CALL, 'dative'),
+  way([['end', 'off', 'stop', 'cancel', 'putDown', 'reject'], THE_CALL], 'dative'),
+];
+
+export const RINGING = [
+  rule(
+    { intent: 'answer' },
+    way(['answer'], THE_CALL, 'yes', 'dative', 'take'),
+    way([['take', 'connect'], THE_CALL], 'yes'),
+  ),
+  rule({ intent: 'reject' }, way([['reject', 'cancel']], THE_CALL, 'dative'), ...ENDING_A_CALL),
+];
+
+export const HANG_UP = rule({ intent: 'hang_up' }, way(['end']), ...ENDING_A_CALL);

@@ -1,0 +1,36 @@
+import anyAscii from 'any-ascii';
+
+import { memo } from './memo';
+
+const FAMILIES = ['aeiou', 'kgqcsjzxy', 'td', 'pbfvw', 'nm', 'r', 'l', 'h'];
+
+/** A letter's family of sounds; a space between words; empty for a silent sign. */
+const familyOf = memo((letter: string) => {
+  if ('اع'.includes(letter)) return 'a';
+  const [sound = "'"] = anyAscii(letter).toLowerCase();
+  if (sound === "'") return '';
+  return FAMILIES.find((family) => family.includes(sound))?.[0] ?? (/\d/.test(sound) ? sound : ' ');
+});
+
+/**
+ * Each word's first sound, then its r, l and nasal sounds, which every script and spelling keeps.
+ * It costs one pass over the letters, and spares most of a long list the full comparison.
+ */
+export function outlinesOf(name: string): string[] {
+  const outlines: string[] = [];
+  let outline = '';
+  let last = '';
+  for (let i = 0; i <= name.length; i++) {
+    const family = i < name.length ? familyOf(name[i]) : ' ';
+    if (family === ' ') {
+      if (outline) outlines.push(outline);
+      outline = last = '';
+    } else if (
+      !outline ||
+      (family !== last && (family === 'n' || family === 'r' || family === 'l'))
+    ) {
+      outline += last = family;
+    }
+  }
+  return outlines;
+}

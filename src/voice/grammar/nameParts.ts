@@ -1,0 +1,67 @@
+import type { Honorific } from '@/i18n/vocabulary';
+import type { Script } from '@/ports/vision';
+
+import { bareForms } from './endings';
+import { memo } from './memo';
+import { type Sound, soundOf } from './nameSounds';
+import { expand, scriptOf, spellingKey, wordsOf } from './text';
+import { dictationIn, VOCABULARIES } from './vocabularies';
+
+export interface NameWord {
+  /** As written and, for a word that was heard, without each case ending that it may have. */
+  forms: string[];
+  sounds: Sound[];
+  honorific?: Honorific;
+}
+
+export interface NameParts {
+  core: NameWord[];
+  titles: NameWord[];
+}
+
+const honorificsIn = memo((script: Script) => {
+  const lists = dictationIn(script).flatMap(({ honorifics }) => Object.entries(honorifics));
+  return new Map(
+    lists.flatMap(([kind, list]) =>
+      expand(list).map((word) => [spellingKey(word), kind as Honorific]),
+    ),
+  );
+});
+
+/** Words for one relative or title in every language: Amma, Mummy, माँ. */
+export const wordsFor = memo((kind: Honorific) =>
+  Object.values(VOCABULARIES).flatMap(({ dictation }) => expand(dictation.honorifics[kind])),
+);
+
+function nameWord(forms: string[]): NameWord {
+  const honorifics = honorificsIn(scriptOf(forms[0]));
+  const honorific = forms.map((form) => honorifics.get(spellingKey(form))).find(Boolean);
+  return { forms, sounds: forms.map(soundOf), honorific };
+}
+
+export function savedWord(word: string): NameWord {
+  return nameWord([word]);
+}
+
+/** A name that is only a title, such as "Amma" or "Doctor", keeps it as its core. */
+export function partsOf(words: NameWord[]): NameParts {
+  const core = words.filter(({ honorific }) => !honorific);
+  const titles = words.filter(({ honorific }) => honorific && honorific !== 'respect');
+  if (core.length > 0) return { core, titles };
+  return { core: titles.length > 0 ? titles : words, titles: [] };
+}
+
+const postpositions = memo((script: Script) =>
+  Object.values(VOCABULARIES)
+    .flatMap(({ commands }) => expand(commands.dative))
+    .filter((word) => scriptOf(word) === script),
+);
+
+/** Only the last word of a name takes an ending, and not where a postposition does that job. */
+export function heardWords(heard: string): NameWord[] {
+  const words = wordsOf(heard);
+  const last = words.pop();
+  if (!last) return [];
+  if (words.length > 0 && postpositions(scriptOf(last)).includes(last)) return words.map(savedWord);
+  return [...words.map(savedWord), nameWord([last, ...bareForms(last)])];
+}

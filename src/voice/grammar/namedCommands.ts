@@ -1,0 +1,162 @@
+import type { Command } from '../intents';
+import { digitsIn } from './digits';
+import { hasDativeEnding, looksLikeVerb } from './endings';
+import type { Kind } from './lexicon';
+import { fit, type Pattern, pattern } from './pattern';
+import { rule, way } from './rule';
+import type { Sentence } from './sentence';
+import { scriptOf } from './text';
+
+const EMERGENCY_NUMBER = '112';
+const SHORTEST_NUMBER = 3;
+const LONGEST_NAME = 4;
+
+const CALLING: Kind[] = ['call', 'phone'];
+const RECORD: Kind[] = ['contact', 'face', 'person', 'name', 'number'];
+
+/** The commands of this file where no name is said. */
+export const UNNAMED = [
+  rule(
+    { intent: 'dial', arg: EMERGENCY_NUMBER },
+    way(
+      ['emergency', [...CALLING, 'dial', 'summon']],
+      'to',
+      'dative',
+      'number',
+      'hurry',
+      'fast',
+      'help',
+    ),
+  ),
+  rule(
+    { intent: 'delete', arg: '' },
+    way(['delete'], RECORD, 'one', 'dative'),
+    way(['remove', ['this', ...RECORD]], 'one', 'dative'),
+  ),
+  rule(
+    { intent: 'edit', arg: '' },
+    way(['edit'], RECORD, 'one', 'dative'),
+    way(['change', ['contact', 'name', 'number']], 'phone', 'dative'),
+  ),
+];
+
+/** What stands on either side of a name. Any unknown word could be one, so here order counts. */
+interface Frame {
+  intent: 'call' | 'delete' | 'edit';
+  before: Pattern;
+  after: Pattern;
+  /** The name must carry a case ending or a postposition. */
+  marked?: true;
+}
+
+const OWNER = pattern([], ['my']);
+const ITS_RECORD: Kind[] = [...RECORD, 'to', 'dative', 'my', 'phone', 'list'];
+
+const FRAMES: Frame[] = [
+  // "call Ravi"
+  {
+    intent: 'call',
+    before: pattern([CALLING], ['to', 'my', 'number', 'contact']),
+    after: pattern([], ['again', 'number', 'phone', 'to', 'hurry']),
+  },
+  // "Ravi ko phone karo"
+  {
+    intent: 'call',
+    before: pattern([], ['my', 'hurry', 'again']),
+    after: pattern([CALLING], ['dative', 'do', 'dial', 'one', 'again', 'hurry']),
+    marked: true,
+  },
+  // "phone lagao Ravi ko"
+  {
+    intent: 'call',
+    before: pattern([CALLING], ['do', 'dial', 'my']),
+    after: pattern([], ['dative', 'do', 'dial']),
+    marked: true,
+  },
+  // "Ravi ka number milao"
+  {
+    intent: 'call',
+    before: OWNER,
+    after: pattern(['number', ['dial', 'call']], ['to', 'do', 'phone']),
+  },
+  // "give Ravi a ring"
+  { intent: 'call', before: pattern(['give'], ['my']), after: pattern(['call']) },
+  ...(['delete', 'edit'] as const).flatMap((intent): Frame[] => {
+    const everyday = intent === 'delete' ? 'remove' : 'change';
+    return [
+      { intent, before: pattern([intent], ITS_RECORD), after: pattern([], ITS_RECORD) },
+      { intent, before: pattern([everyday, RECORD], ITS_RECORD), after: pattern([]) },
+      { intent, before: pattern([everyday]), after: pattern([RECORD], ITS_RECORD) },
+      {
+        intent,
+        before: OWNER,
+        after: pattern([[intent, everyday], RECORD], [...ITS_RECORD, 'do']),
+      },
+      { intent, before: OWNER, after: pattern([intent], ['dative', 'do']), marked: true },
+    ];
+  }),
+];
+
+/** Known words that contacts are also named with: "Home", "Ravi New", "Bus Driver", "Tej". */
+// prettier-ignore
+const IN_NAMES = new Set<Kind>([
+  'thing', 'tongue', 'digits', 'home', 'emergency', 'person', 'new', 'auto', 'light', 'navy',
+  'yellow', 'fast', 'slow', 'text', 'money', 'glasses', 'scene', 'total', 'latin', 'speed', 'one',
+  'speech', 'script', 'full', 'thousand', 'list', 'theme', 'obstacle', 'line', 'walk', 'status',
+]);
+const NEVER_IN_NAMES = new Set<Kind>(['talk', 'not', 'phone', 'do', 'this']);
+
+function canBeName({ words, spans }: Sentence, at: number): boolean {
+  const own = spans[at].filter(({ end }) => end === at + 1);
+  if (own.some(({ kind }) => NEVER_IN_NAMES.has(kind))) return false;
+  const isInitial = /^[a-z]$/.test(words[at]);
+  return own.length === 0 || isInitial || own.some(({ kind }) => IN_NAMES.has(kind));
+}
+
+function isMarked({ words, spans }: Sentence, end: number): boolean {
+  return hasDativeEnding(words[end - 1]) || spans[end]?.some(({ kind }) => kind === 'dative');
+}
+
+/** "Call came" and "phone charger" have the shape of "call Ravi". */
+function isRemark({ words, spans, kinds }: Sentence, start: number, end: number): boolean {
+  if (words.slice(start, end).some(looksLikeVerb)) return true;
+  const afterPhone = spans[start - 1]?.some(({ kind }) => kind === 'phone');
+  return afterPhone && !kinds.has('call') && scriptOf(words[start - 1]) !== 'Latn';
+}
+
+function commandAround(
+  sentence: Sentence,
+  start: number,
+  end: number,
+  isName: boolean,
+): Command | null {
+  const digits = digitsIn(sentence, start, end) ?? '';
+  const isNumber = digits.length >= SHORTEST_NUMBER;
+  if (!isNumber && !isName) return null;
+  const marked = isNumber || isMarked(sentence, end);
+  const frame = FRAMES.find(
+    (each) =>
+      (each.marked ? marked : isNumber || !isRemark(sentence, start, end)) &&
+      fit(each.before, sentence, 0, start) &&
+      fit(each.after, sentence, end),
+  );
+  if (!frame) return null;
+  if (frame.intent === 'call' && isNumber) return { intent: 'dial', arg: digits };
+  return { intent: frame.intent, arg: sentence.words.slice(start, end).join(' ') };
+}
+
+/** A command that holds a name or a number: the shortest one that leaves no word unexplained. */
+export function namedCommand(sentence: Sentence): Command | null {
+  const { words, kinds } = sentence;
+  const verbs: Kind[] = [...CALLING, 'dial', 'delete', 'remove', 'edit', 'change'];
+  if (!verbs.some((verb) => kinds.has(verb))) return null;
+  const nameLike = words.map((_, at) => canBeName(sentence, at));
+  for (let length = 1; length < words.length; length++) {
+    for (let start = 0, end = length; end <= words.length; start++, end++) {
+      const isName = length <= LONGEST_NAME && nameLike.slice(start, end).every(Boolean);
+      const command = commandAround(sentence, start, end, isName);
+      if (command) return command;
+    }
+  }
+  return null;
+}

@@ -1,0 +1,115 @@
+import { memo } from './grammar/memo';
+import { outlinesOf } from './grammar/nameOutline';
+import {
+  heardWords,
+  type NameParts,
+  type NameWord,
+  partsOf,
+  savedWord,
+  wordsFor,
+} from './grammar/nameParts';
+import { likeness } from './grammar/nameSounds';
+import { wordsOf } from './grammar/text';
+
+const MOST_CLOSE = 3;
+const LONGEST_HEARD = 120;
+
+/** The same name with the same title, or none on either side. */
+const SAME = 1;
+/** The same name, with a title on one side that does not change who is meant. */
+const SAME_BUT_TITLE = 0.98;
+/** The best score that still needs a question. */
+const DOUBTFUL = 0.95;
+const WORTH_ASKING = 0.45;
+/** Words less alike than this count as unrelated. */
+const ALIKE = 0.65;
+
+interface Keys {
+  name: string;
+  outlines: string[];
+  parts?: NameParts;
+}
+
+const cache = new WeakMap<object, Keys>();
+
+function keysOf(candidate: { name: string }): Keys {
+  const { name } = candidate;
+  let keys = cache.get(candidate);
+  if (keys?.name !== name) cache.set(candidate, (keys = { name, outlines: outlinesOf(name) }));
+  return keys;
+}
+
+function wordLikeness(heard: NameWord, saved: NameWord): number {
+  const shared = heard.honorific === saved.honorific ? heard.honorific : undefined;
+  if (shared === 'doctor' || shared === 'mr' || shared === 'mrs') return 1;
+  let best = shared === 'mother' || shared === 'father' ? DOUBTFUL : 0;
+  for (const sound of heard.sounds) best = Math.max(best, likeness(sound, saved.sounds[0]));
+  return best < ALIKE ? 0 : best;
+}
+
+type Compare = (heard: NameWord) => (saved: NameWord) => number;
+
+function titleScore(heard: NameWord[], saved: NameWord[], compare: Compare): number {
+  const agree = heard.every((title) => saved.some((other) => compare(title)(other) === 1));
+  if (agree) return heard.length === saved.length ? SAME : SAME_BUT_TITLE;
+  // "Ravi bhai" is Ravi, but "Mrs Ravi" and "Ravi's mother" are not.
+  const harmless = heard.every(({ honorific }) => honorific === 'kin' || honorific === 'mr');
+  return harmless && saved.length === 0 ? SAME_BUT_TITLE : DOUBTFUL;
+}
+
+function score(heard: NameParts, saved: NameParts, compare: Compare): number {
+  const inOrder =
+    heard.core.length === saved.core.length &&
+    heard.core.every((word, i) => compare(word)(saved.core[i]) === 1);
+  if (inOrder) {
+    const relative = saved.titles.some(
+      ({ honorific }) => honorific === 'mother' || honorific === 'father',
+    );
+    return relative && heard.titles.length === 0
+      ? DOUBTFUL
+      : titleScore(heard.titles, saved.titles, compare);
+  }
+  const words = [...saved.core, ...saved.titles];
+  const matched = heard.core.reduce(
+    (sum, word) => sum + Math.max(0, ...words.map(compare(word))),
+    0,
+  );
+  const unsaid = Math.max(0, saved.core.length - heard.core.length);
+  return (DOUBTFUL * matched) / heard.core.length - 0.02 * unsaid;
+}
+
+/**
+ * Finds who was named, across scripts, spellings, honorifics and case endings. `sure` is the one
+ * candidate whose whole name was said. Otherwise `close` holds those worth a question, best first.
+ */
+export function matchName<T extends { name: string }>(
+  heard: string,
+  candidates: readonly T[],
+): { sure: T | null; close: T[] } {
+  const said = partsOf(heard.length > LONGEST_HEARD ? [] : heardWords(heard));
+  const outlines = new Set(
+    said.core
+      .flatMap(({ forms, honorific }) =>
+        honorific && honorific !== 'kin' ? [...forms, ...wordsFor(honorific)] : forms,
+      )
+      .flatMap(outlinesOf),
+  );
+  const isSaid = (outline: string) => outlines.has(outline);
+  const wordOnce = memo(savedWord);
+  const compare: Compare = memo((word) => memo((saved) => wordLikeness(word, saved)));
+
+  const ranked: { candidate: T; fit: number }[] = [];
+  for (const candidate of candidates) {
+    const keys = keysOf(candidate);
+    if (!keys.outlines.some(isSaid)) continue;
+    keys.parts ??= partsOf(wordsOf(keys.name).map(wordOnce));
+    const fit = score(said, keys.parts, compare);
+    if (fit >= WORTH_ASKING) ranked.push({ candidate, fit });
+  }
+  ranked.sort((a, b) => b.fit - a.fit);
+
+  const [best, second] = ranked;
+  if (best?.fit >= SAME_BUT_TITLE && best.fit !== second?.fit)
+    return { sure: best.candidate, close: [] };
+  return { sure: null, close: ranked.slice(0, MOST_CLOSE).map(({ candidate }) => candidate) };
+}
