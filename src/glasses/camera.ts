@@ -56,11 +56,11 @@ export function createCamera(link: Link, clock: Clock) {
     }
   }
 
-  link.on('image', (jpeg) => settle(checked(jpeg)));
-  link.on('unplugged', forgetRequest);
-  link.on('failed', forgetRequest);
-  link.on('reconnecting', forgetRequest);
-  link.on('connected', () => {
+  link.events.on('image', (jpeg) => settle(checked(jpeg)));
+  link.events.on('unplugged', forgetRequest);
+  link.events.on('failed', forgetRequest);
+  link.events.on('reconnecting', forgetRequest);
+  link.events.on('connected', () => {
     forgetRequest();
     failures = 0;
     slow = null;

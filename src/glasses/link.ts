@@ -28,8 +28,8 @@ interface LinkEvents {
   reconnecting(): void;
   unplugged(): void;
   failed(fault: LinkFault): void;
-  /** Any valid frame after the handshake. */
-  alive(): void;
+  /** Any valid frame after the handshake. `greeting` if it was HELLO, the answer to PING. */
+  alive(greeting: boolean): void;
   obstacle(report: ObstacleReport): void;
   /** Null when an image failed its CRC. */
   image(jpeg: Uint8Array | null): void;
@@ -166,7 +166,7 @@ export function createLink({ serial, clock }: Ports, stores: Stores) {
       events.emit('image', frame.payload);
     }
     update({ lastSeenAt: clock.date() });
-    if (connected) events.emit('alive');
+    if (connected) events.emit('alive', frame.type === FRAME.hello);
   }
 
   function onFailure(type: number): void {
@@ -176,7 +176,7 @@ export function createLink({ serial, clock }: Ports, stores: Stores) {
   }
 
   return {
-    on: events.on.bind(events),
+    events,
     connect,
     reconnect,
     ping,

@@ -13,7 +13,7 @@ export interface Question {
   text: Phrase;
   yes: Phrase;
   destructive: boolean;
-  answer(agreed: boolean): void;
+  answer(agreed: boolean | null): void;
 }
 
 export type FieldId = 'language' | 'name' | 'phone' | 'address';

@@ -37,11 +37,12 @@ export function createHistory(vault: Vault, { clock, newId }: Pick<Ports, 'clock
     if (excess.length) await list.remove(...excess.map(({ id }) => id));
   }
 
-  vault.on('erased', takeWaiting);
+  vault.events.on('erased', takeWaiting);
 
   return {
     ...list,
     flush,
+    isEmpty: () => !waiting.length && !list.all().length,
 
     record(kind: HistoryItem['kind'], content: string, lang: string): void {
       // Distinct times keep the order the same after a restart.

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Language } from '@/i18n/languages';
 import type { Ports } from '@/ports';
 
-import { NO_CALL } from './call';
+import { NO_CALL, type Party } from './call';
 import { type Hearing, NO_DRAFT, type Question } from './conversation';
 import { createHistory } from './history';
 import { NO_LINK } from './link';
@@ -45,6 +45,8 @@ export function createStores(ports: Pick<Ports, 'storage' | 'clock' | 'newId'>) 
     mode: createStore(() => NO_MODE),
     reading: createStore(() => NO_READING),
     call: createStore(() => NO_CALL),
+    /** The call that is about to be placed. */
+    dialling: createStore<{ party: Party | null }>(() => ({ party: null })),
     draft: createStore(() => NO_DRAFT),
     question: createStore<{ open: Question | null }>(() => ({ open: null })),
     hearing: createStore<Hearing>(() => ({ status: 'ready', attentive: false })),

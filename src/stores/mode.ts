@@ -1,3 +1,4 @@
+import type { MessageKey, Phrase } from '@/i18n';
 import type { Box, Picture } from '@/ports/vision';
 
 export type ModeName = 'things' | 'read' | 'faces' | 'enrol' | 'walk';
@@ -5,7 +6,7 @@ export type Band = 'near' | 'mid' | 'far';
 
 export interface Outline {
   box: Box;
-  label?: string;
+  label?: Phrase;
 }
 
 export type Errand = { kind: 'count'; notes: number[] } | { kind: 'find'; label: string };
@@ -16,7 +17,7 @@ export interface ModeState {
   /** Held in memory only. */
   view: { picture: Picture; outlines: Outline[] } | null;
   errand: Errand | null;
-  obstacle: { name: string; band: Band } | null;
+  obstacle: { name: MessageKey; band: Band } | null;
   enrolled: { taken: number; wanted: number } | null;
 }
 

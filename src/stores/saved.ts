@@ -12,7 +12,7 @@ export function createSavedRecord<T, Empty extends T | null>(
 ) {
   const store = createStore<T | Empty>(() => empty);
   const replace = (value: T | Empty) => store.setState(value, true);
-  vault.on('erased', () => replace(empty));
+  vault.events.on('erased', () => replace(empty));
 
   return {
     ...store,
@@ -34,10 +34,10 @@ export function createSavedList<T extends { id: string }>(
   schema: z.ZodType<T>,
   order: (a: T, b: T) => number,
 ) {
-  const store = createStore<{ items: T[]; loaded: boolean }>(() => ({ items: [], loaded: false }));
+  const store = createStore<{ items: T[] }>(() => ({ items: [] }));
   const show = (items: T[]) => store.setState({ items: items.sort(order) });
   const keyOf = (id: string) => `${kind}:${id}`;
-  vault.on('erased', () => show([]));
+  vault.events.on('erased', () => show([]));
 
   function without(ids: string[]): T[] {
     const leaving = new Set(ids);
@@ -47,10 +47,7 @@ export function createSavedList<T extends { id: string }>(
   return {
     ...store,
     all: () => store.getState().items,
-    async load(): Promise<void> {
-      await vault.readAll(kind, schema, show);
-      store.setState({ loaded: true });
-    },
+    load: () => vault.readAll(kind, schema, show),
     put: (...items: T[]) =>
       vault.write(kind, () => ({
         put: items.map((item) => [keyOf(item.id), item]),

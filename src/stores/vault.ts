@@ -78,7 +78,7 @@ export function createVault({ storage, newId }: Pick<Ports, 'storage' | 'newId'>
   }
 
   return {
-    on: events.on.bind(events),
+    events,
 
     readOne: <T>(kind: string, schema: z.ZodType<T>, apply: (record: T) => void) =>
       read(
