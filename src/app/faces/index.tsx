@@ -1,0 +1,1 @@
+export { FacesScreen as default } from '@/components/faces/FacesScreen';

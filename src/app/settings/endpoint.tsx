@@ -1,0 +1,5 @@
+import { FormScreen } from '@/components/forms/FormScreen';
+
+export default function EndpointRoute() {
+  return <FormScreen screen="endpoint" />;
+}

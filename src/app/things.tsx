@@ -1,0 +1,1 @@
+export { ThingsScreen as default } from '@/components/modes/ThingsScreen';
