@@ -143,6 +143,7 @@ export async function openApp(t: TestContext, options: AppOptions = {}) {
     .first()
     .waitFor()
     .catch(() => assert.fail(`The app showed no screen.\n${errors.join('\n')}`));
+  await page.evaluate(() => window.myna.app.ready);
 
   /** Runs in the page, so it sees no variable of the test but `arg`. */
   async function inPage<Arg, Result>(run: (myna: RunningBench, arg: Arg) => Result, arg?: Arg) {

@@ -13,6 +13,8 @@ export function Masthead() {
   async function loadTestProfile() {
     permissions.setState(allPermissions('granted'));
     await saveTestProfile(app.stores, ports);
+    app.navigation.go(app.link.isConnected() ? 'modes' : 'connect');
+    await Promise.all([app.microphone.refresh(), app.callPermissions.refresh()]);
   }
 
   return (
