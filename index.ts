@@ -28,6 +28,7 @@ const apiLevel = Number(Platform.Version);
 const models = {
   ...BUNDLED_MODELS,
   // Built by `npm run face-model`. Naming it here keeps an app without it from being bundled.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro's form for an asset
   'faces-embedding': require('./assets/generated/faces-embedding.onnx'),
 };
 
