@@ -8,9 +8,11 @@ export type Phrases = string;
 // prettier-ignore
 export type Concept =
   // Allowed in any command. A `tag` is polite only as the last word.
-  | 'polite' | 'do' | 'this' | 'tag'
+  | 'myna' | 'polite' | 'do' | 'this' | 'tag'
   // Conversation: an `idiom` only sounds like a command, and `talk` is never part of a name.
   | 'idiom' | 'talk' | 'not'
+  // A person's name that sounds like one of the other words.
+  | 'namesake'
   // Small words. `to` is any preposition or postposition; `dative` marks who is to be called.
   | 'is' | 'my' | 'to' | 'dative' | 'what' | 'who' | 'where' | 'howMuch' | 'all' | 'one' | 'new'
   | 'their' | 'around' | 'front' | 'yes' | 'okay' | 'no' | 'correct' | 'wrong'
@@ -19,8 +21,8 @@ export type Concept =
   | 'help' | 'commands' | 'status' | 'connected' | 'glasses' | 'connect' | 'home' | 'calls'
   | 'history' | 'settings' | 'about' | 'list' | 'saved'
   // Speech.
-  | 'stop' | 'end' | 'pause' | 'resume' | 'repeat' | 'again' | 'try' | 'retry' | 'next' | 'ahead'
-  | 'previous' | 'last' | 'line' | 'fast' | 'hurry' | 'slow' | 'tooFast' | 'tooSlow' | 'speaking'
+  | 'stop' | 'end' | 'pause' | 'moment' | 'awhile' | 'resume' | 'repeat' | 'again' | 'try' | 'retry' | 'next' | 'ahead'
+  | 'previous' | 'above' | 'last' | 'line' | 'fast' | 'hurry' | 'slow' | 'tooFast' | 'tooSlow' | 'speaking'
   | 'speed' | 'more' | 'less'
   // Seeing.
   | 'things' | 'detect' | 'describe' | 'scene' | 'find' | 'read' | 'text' | 'written' | 'face'

@@ -43,7 +43,9 @@ function wordLikeness(heard: NameWord, saved: NameWord): number {
   const shared = heard.honorific === saved.honorific ? heard.honorific : undefined;
   if (shared === 'doctor' || shared === 'mr' || shared === 'mrs') return 1;
   let best = shared === 'mother' || shared === 'father' ? DOUBTFUL : 0;
-  for (const sound of heard.sounds) best = Math.max(best, likeness(sound, saved.sounds[0]));
+  heard.sounds.forEach((sound, i) => {
+    best = Math.max(best, likeness(sound, saved.sounds[0]) * (i < heard.trusted ? 1 : DOUBTFUL));
+  });
   return best < ALIKE ? 0 : best;
 }
 

@@ -2,13 +2,13 @@ import type { Language } from '@/i18n/languages';
 
 import { mixedWith } from './grammar/lexicon';
 import { memo } from './grammar/memo';
-import { expand, spellingKey, wordsOf } from './grammar/text';
+import { expand, spellingKey, tidy } from './grammar/text';
 import { VOCABULARIES } from './grammar/vocabularies';
 
 const LONGEST_PHRASE = 5;
 
 function keyOf(phrase: string): string {
-  return spellingKey(wordsOf(phrase).join(' '));
+  return spellingKey(tidy(phrase).split(/\s+/).join(' '));
 }
 
 function phrasesOf(side: 'beforeName' | 'afterName') {

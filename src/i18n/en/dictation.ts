@@ -11,7 +11,6 @@ export const dictation: DictationWords = {
     (its|thats|hes|shes), i am, im, myself, (|you can) call (me|him|her), called,
     save (|it|this|him|her) as, name (him|her|it), hello, hi, ok, okay, yes, um, uh, please`,
   afterName: 'is (my|his|her|the) name, here, speaking, please, thanks, thank you',
-  otherEndings: 's',
   verbForms: `*...ting, *..ding, *..ging, *.ming, *..king, *.ling, going, *..ted, *.ded, *..led,
     *..ked, *..ged, *..hed, *..sed`,
   misheardDigits: {

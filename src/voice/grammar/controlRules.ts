@@ -16,6 +16,7 @@ export const IDIOM = rule({ intent: 'none' }, way(['idiom']));
 export const HELP = rule(
   { intent: 'help' },
   way(['help'], 'say', 'open', 'my', 'list', 'screen'),
+  way(['help', 'this'], 'to', 'screen'),
   way(['commands'], ASKING, 'help', 'open', 'list', 'all', 'speech', 'read'),
 );
 
@@ -31,7 +32,19 @@ export const STOP = rule(
   way(['end', ACTIVITIES]),
 );
 
-export const PAUSE = rule({ intent: 'pause' }, way(['pause'], ACTIVITIES));
+export const PAUSE = rule(
+  { intent: 'pause' },
+  way(['pause'], ACTIVITIES),
+  way(['moment'], ACTIVITIES, 'pause'),
+  way(
+    [
+      ['moment', 'awhile'],
+      ['pause', 'stop', 'off'],
+    ],
+    ACTIVITIES,
+    'to',
+  ),
+);
 
 export const RESUME = rule(
   { intent: 'resume' },
@@ -55,12 +68,14 @@ export const LINES = [
   rule(
     { intent: 'next_line' },
     way(['next'], SPEAKING, 'line', 'go', 'to', 'one'),
+    way(['next', 'line', 'what'], 'is'),
+    way(['skip', 'ahead']),
     way([['ahead', 'skip'], 'line'], SPEAKING, 'next', 'go', 'to', 'one'),
   ),
   rule(
     { intent: 'previous_line' },
     way(['previous'], SPEAKING, 'line', 'go', 'to', 'one', 'back', 'again', 'repeat'),
-    way([['back', 'last'], 'line'], SPEAKING, 'go', 'to', 'one'),
+    way([['back', 'above', 'last'], 'line'], SPEAKING, 'go', 'to', 'one'),
   ),
 ];
 
@@ -127,7 +142,7 @@ export const ANSWERS = [
 
 const THE_CALL: Kind[] = ['call', 'phone'];
 const ENDING_A_CALL = [
-  way(['hangUp'], THE_CALL, 'dative'),
+  way(['hangUp'], THE_CALL, 'dative', 'line'),
   way([['end', 'off', 'stop', 'cancel', 'putDown', 'reject'], THE_CALL], 'dative'),
 ];
 

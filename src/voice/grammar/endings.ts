@@ -23,14 +23,14 @@ function strip(word: string, endings: string[][]): string[] {
     .map(([ending, bare = '']) => word.slice(0, -ending.length) + bare);
 }
 
-export function hasDativeEnding(word: string): boolean {
-  return strip(word, dativeEndings(scriptOf(word))).length > 0;
+/** Who is to be called, if the word has an ending that says so. */
+export function withoutDative(word: string): string[] {
+  return strip(word, dativeEndings(scriptOf(word)));
 }
 
 /** What a word may have been before it took a case ending. */
 export function bareForms(word: string): string[] {
-  const script = scriptOf(word);
-  return [...strip(word, dativeEndings(script)), ...strip(word, otherEndings(script))];
+  return [...withoutDative(word), ...strip(word, otherEndings(scriptOf(word)))];
 }
 
 const verbShapes = memo((script: Script) => {

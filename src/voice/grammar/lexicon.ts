@@ -114,6 +114,7 @@ export function mixedWith(language: Language): Language[] {
 export const lexiconOf = memo((language: Language): Lexicon => {
   const { script } = LANGUAGES[language];
   const borrowed: Lexicon['borrowed'] = { Latn: borrowedInto('Latn') };
-  if (script !== 'Deva') borrowed[script] = borrowedInto(script);
+  // Without its vowels, Urdu's "cricket" would pass for "correct", so it lists its loans itself.
+  if (script !== 'Deva' && script !== 'Arab') borrowed[script] = borrowedInto(script);
   return { spelled: mixedWith(language).map(spelledIn), borrowed };
 });

@@ -7,6 +7,8 @@ const FAMILIES = ['aeiou', 'kgqcsjzxy', 'td', 'pbfvw', 'nm', 'r', 'l', 'h'];
 /** A letter's family of sounds; a space between words; empty for a silent sign. */
 const familyOf = memo((letter: string) => {
   if ('اع'.includes(letter)) return 'a';
+  // Urdu says these as s and z, where the library gives their Arabic sounds.
+  if ('ثذضظ'.includes(letter)) return 'k';
   const [sound = "'"] = anyAscii(letter).toLowerCase();
   if (sound === "'") return '';
   return FAMILIES.find((family) => family.includes(sound))?.[0] ?? (/\d/.test(sound) ? sound : ' ');

@@ -1,7 +1,7 @@
 import type { Honorific } from '@/i18n/vocabulary';
 import type { Script } from '@/ports/vision';
 
-import { bareForms } from './endings';
+import { bareForms, withoutDative } from './endings';
 import { memo } from './memo';
 import { type Sound, soundOf } from './nameSounds';
 import { expand, scriptOf, spellingKey, wordsOf } from './text';
@@ -11,6 +11,8 @@ export interface NameWord {
   /** As written and, for a word that was heard, without each case ending that it may have. */
   forms: string[];
   sounds: Sound[];
+  /** How many of the forms are safe to act on. The rest would make Bengali Samir "Sami's". */
+  trusted: number;
   honorific?: Honorific;
 }
 
@@ -33,10 +35,14 @@ export const wordsFor = memo((kind: Honorific) =>
   Object.values(VOCABULARIES).flatMap(({ dictation }) => expand(dictation.honorifics[kind])),
 );
 
-function nameWord(forms: string[]): NameWord {
-  const honorifics = honorificsIn(scriptOf(forms[0]));
-  const honorific = forms.map((form) => honorifics.get(spellingKey(form))).find(Boolean);
-  return { forms, sounds: forms.map(soundOf), honorific };
+export function honorificOf(word: string): Honorific | undefined {
+  return honorificsIn(scriptOf(word)).get(spellingKey(word));
+}
+
+function nameWord(trusted: string[], doubtful: string[] = []): NameWord {
+  const forms = [...trusted, ...doubtful.filter((form) => !trusted.includes(form))];
+  const honorific = trusted.map(honorificOf).find(Boolean);
+  return { forms, sounds: forms.map(soundOf), trusted: trusted.length, honorific };
 }
 
 export function savedWord(word: string): NameWord {
@@ -63,5 +69,5 @@ export function heardWords(heard: string): NameWord[] {
   const last = words.pop();
   if (!last) return [];
   if (words.length > 0 && postpositions(scriptOf(last)).includes(last)) return words.map(savedWord);
-  return [...words.map(savedWord), nameWord([last, ...bareForms(last)])];
+  return [...words.map(savedWord), nameWord([last, ...withoutDative(last)], bareForms(last))];
 }

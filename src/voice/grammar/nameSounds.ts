@@ -3,7 +3,7 @@ import { distance } from 'fastest-levenshtein';
 
 import type { Script } from '@/ports/vision';
 
-import { romanise, SAME_SOUND, unvoiced } from './romanise';
+import { oneLetterPerSound, romanise, SOUTHERN, unvoiced, withoutSchwas } from './romanise';
 import { scriptOf } from './text';
 
 /** How one word of a name may be said. */
@@ -14,12 +14,13 @@ export interface Sound {
   shape?: RegExp;
 }
 
-const SOUTHERN: Script[] = ['Taml', 'Telu', 'Knda', 'Mlym'];
-
 /** Lakshmi and Laxmi, Geetha and Gita, Vijay and Vijai each come out alike. */
 function respell(roman: string): string {
-  return roman
-    .replace(/ee|oo|ph|[zwq]/g, (letters) => SAME_SOUND[letters])
+  return oneLetterPerSound(roman)
+    .replace(/^shr/, 'sr')
+    .replace(/oh(?=n)/, 'o')
+    .replace(/med$/, 'mad')
+    .replace(/ao$/, 'av')
     .replace(/x|ksh/g, 'ks')
     .replace(/c(?!c?h)/g, 'k')
     .replace(/([tdc])h+/g, '$1')
@@ -32,7 +33,8 @@ function respell(roman: string): string {
 // prettier-ignore
 const URDU_LETTERS: Record<string, string> = {
   'ا': 'a', 'آ': 'a', 'ع': '[aiu]?', 'و': '(v|u|o|au)', 'ؤ': '[uo]', 'ی': '(y|i|e|ai)', 'ئ': 'i?',
-  'ے': '(e|ai)', 'ھ': 'h?', 'ں': 'n?', 'ث': 's', 'ذ': 'j', 'ض': 'j', 'ظ': 'j', 'ء': '',
+  'ے': '(e|ai)', 'ھ': 'h?', 'ں': 'n?', 'ش': '(sh|(?<=k)s)',
+  'ث': 's', 'ذ': 'j', 'ض': 'j', 'ظ': 'j', 'ء': '',
 };
 
 function urduShape(word: string): RegExp {
@@ -54,7 +56,7 @@ export function soundOf(word: string): Sound {
   if (script === 'Arab') {
     const spellings = [respell(anyAscii(word.replace(/[اع]/g, 'a')).replace(/\W/g, ''))];
     // With no long vowel to go by, عمر is as much Amir as Umar.
-    const vague = /^[اع][^اوی]{0,2}$/.test(word);
+    const vague = /^[اع][^اویے]{0,2}$/.test(word);
     return { script, spellings, shape: vague ? undefined : urduShape(word) };
   }
   const southern = SOUTHERN.includes(script);
@@ -64,14 +66,15 @@ export function soundOf(word: string): Sound {
       .replace('ட்ச', 'க்ஷ')
       .replace('ஃ', ''),
   );
-  const endings = southern ? [roman] : [roman.replace(/A$/, '')];
+  const readings = southern ? [roman] : [roman.replace(/A$/, '')];
   // The north drops a last unwritten vowel (Amit), but may keep it after a cluster (Krishna).
-  if (!southern && (script === 'Orya' || /([^aeiouA][^aeiouAh]|y)A$/.test(roman)))
-    endings.push(roman);
+  if (!southern && (script === 'Orya' || /[^aeiouA][^aeiouAh]A$/.test(roman))) readings.push(roman);
+  // Tamil cannot begin a word with two consonants: Priya is written Piriya.
+  if (script === 'Taml') readings.push(roman.replace(/^([pk])ir/, '$1r'));
   // Bengali and Odia say that vowel as o, and names are spelled either way: Rabi, Robi.
   if (script === 'Beng' || script === 'Orya')
-    endings.push(endings[0].replace('A', 'o'), endings[0].replace(/A/g, 'o'));
-  return { script, spellings: [...new Set(endings)].map((each) => respell(each.toLowerCase())) };
+    readings.push(readings[0].replace('A', 'o'), readings[0].replace(/A/g, 'o'));
+  return { script, spellings: [...new Set(readings)].map((each) => respell(each.toLowerCase())) };
 }
 
 function eastern(spelling: string): string {
@@ -83,6 +86,7 @@ const BLURS: Partial<Record<Script, (spelling: string) => string>> = {
   Beng: eastern,
   Orya: eastern,
   Guru: (spelling) => spelling.replace(/sh/g, 's'),
+  Mlym: (spelling) => spelling.replace(/([aeiou])h(?=t)/, '$1'),
   Taml: (spelling) =>
     unvoiced(spelling)
       .replace(/([aeiou])h(?=[aeiou])/g, '$1k')
@@ -90,14 +94,8 @@ const BLURS: Partial<Record<Script, (spelling: string) => string>> = {
       .replace(/c/g, 's'),
 };
 
-/** Kamala is Kamla. The first and last vowels stay: Karan is not Kiran, nor Amit Amita. */
 function keyOf(spelling: string, scripts: Script[]): string {
-  const blurred = scripts.reduce((text, script) => BLURS[script]?.(text) ?? text, spelling);
-  const afterFirst = blurred.search(/[aeiou]/) + 1;
-  return (
-    blurred.slice(0, afterFirst) +
-    blurred.slice(afterFirst).replace(/([^aeiou])a(?=[^aeiou])/g, '$1')
-  );
+  return withoutSchwas(scripts.reduce((text, script) => BLURS[script]?.(text) ?? text, spelling));
 }
 
 /** From 0 to 1, which is only for words that sound the same. */

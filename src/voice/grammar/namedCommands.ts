@@ -1,10 +1,11 @@
 import type { Command } from '../intents';
 import { digitsIn } from './digits';
-import { hasDativeEnding, looksLikeVerb } from './endings';
+import { looksLikeVerb, withoutDative } from './endings';
 import type { Kind } from './lexicon';
+import { honorificOf } from './nameParts';
 import { fit, type Pattern, pattern } from './pattern';
 import { rule, way } from './rule';
-import type { Sentence } from './sentence';
+import type { Sentence, Span } from './sentence';
 import { scriptOf } from './text';
 
 const EMERGENCY_NUMBER = '112';
@@ -56,20 +57,20 @@ const FRAMES: Frame[] = [
   // "call Ravi"
   {
     intent: 'call',
-    before: pattern([CALLING], ['to', 'my', 'number', 'contact']),
-    after: pattern([], ['again', 'number', 'phone', 'to', 'hurry']),
+    before: pattern([CALLING], ['my', 'number', 'contact']),
+    after: pattern([], ['again', 'back', 'number', 'to', 'hurry']),
   },
   // "Ravi ko phone karo"
   {
     intent: 'call',
     before: pattern([], ['my', 'hurry', 'again']),
-    after: pattern([CALLING], ['dative', 'do', 'dial', 'one', 'again', 'hurry']),
+    after: pattern([CALLING], ['dative', 'to', 'my', 'do', 'dial', 'one', 'again', 'hurry']),
     marked: true,
   },
   // "phone lagao Ravi ko"
   {
     intent: 'call',
-    before: pattern([CALLING], ['do', 'dial', 'my']),
+    before: pattern([CALLING, ['do', 'dial']], ['my']),
     after: pattern([], ['dative', 'do', 'dial']),
     marked: true,
   },
@@ -103,25 +104,45 @@ const IN_NAMES = new Set<Kind>([
   'thing', 'tongue', 'digits', 'home', 'emergency', 'person', 'new', 'auto', 'light', 'navy',
   'yellow', 'fast', 'slow', 'text', 'money', 'glasses', 'scene', 'total', 'latin', 'speed', 'one',
   'speech', 'script', 'full', 'thousand', 'list', 'theme', 'obstacle', 'line', 'walk', 'status',
+  'myna',
 ]);
 const NEVER_IN_NAMES = new Set<Kind>(['talk', 'not', 'phone', 'do', 'this']);
 
+function isInitial(word: string): boolean {
+  return /^[a-z]$/.test(word);
+}
+
 function canBeName({ words, spans }: Sentence, at: number): boolean {
+  if (isInitial(words[at]) || honorificOf(words[at])) return true;
   const own = spans[at].filter(({ end }) => end === at + 1);
+  if (own.some(({ kind }) => kind === 'namesake')) return true;
   if (own.some(({ kind }) => NEVER_IN_NAMES.has(kind))) return false;
-  const isInitial = /^[a-z]$/.test(words[at]);
-  return own.length === 0 || isInitial || own.some(({ kind }) => IN_NAMES.has(kind));
+  return own.length === 0 || own.some(({ kind }) => IN_NAMES.has(kind));
 }
 
-function isMarked({ words, spans }: Sentence, end: number): boolean {
-  return hasDativeEnding(words[end - 1]) || spans[end]?.some(({ kind }) => kind === 'dative');
+/** "Ravi bhai" and "Ravi A" may be other people than Ravi, so such words stay with the name. */
+function isWholeName({ words }: Sentence, start: number, end: number): boolean {
+  if (end - start > LONGEST_NAME || (end - start === 1 && isInitial(words[start]))) return false;
+  if (end === words.length) return true;
+  return !honorificOf(words[end]) && !words.slice(end).every(isInitial);
 }
 
-/** "Call came" and "phone charger" have the shape of "call Ravi". */
-function isRemark({ words, spans, kinds }: Sentence, start: number, end: number): boolean {
-  if (words.slice(start, end).some(looksLikeVerb)) return true;
-  const afterPhone = spans[start - 1]?.some(({ kind }) => kind === 'phone');
-  return afterPhone && !kinds.has('call') && scriptOf(words[start - 1]) !== 'Latn';
+function hasEnding({ words }: Sentence, end: number): boolean {
+  return withoutDative(words[end - 1]).length > 0;
+}
+
+function hasPostposition({ spans }: Sentence, end: number): boolean {
+  return spans[end]?.some(({ kind }) => kind === 'dative');
+}
+
+/** "कॉल आया" (a call came) and "फोन खराब" (the phone is broken) have the shape of "call Ravi". */
+function isRemark(sentence: Sentence, start: number, end: number, frame: Frame): boolean {
+  const { words, kinds } = sentence;
+  if (frame.before.needs.length === 0) return false;
+  const name = words.slice(start, end).filter((word) => !honorificOf(word));
+  if (name.some(looksLikeVerb)) return true;
+  if (frame.marked || scriptOf(words[start - 1]) === 'Latn') return false;
+  return name.length > 2 || (kinds.has('phone') && !kinds.has('call'));
 }
 
 function commandAround(
@@ -133,27 +154,33 @@ function commandAround(
   const digits = digitsIn(sentence, start, end) ?? '';
   const isNumber = digits.length >= SHORTEST_NUMBER;
   if (!isNumber && !isName) return null;
-  const marked = isNumber || isMarked(sentence, end);
+  const marked = isNumber || hasEnding(sentence, end) || hasPostposition(sentence, end);
   const frame = FRAMES.find(
     (each) =>
-      (each.marked ? marked : isNumber || !isRemark(sentence, start, end)) &&
+      (marked || !each.marked) &&
       fit(each.before, sentence, 0, start) &&
-      fit(each.after, sentence, end),
+      fit(each.after, sentence, end) &&
+      (isNumber || !isRemark(sentence, start, end, each)),
   );
   if (!frame) return null;
   if (frame.intent === 'call' && isNumber) return { intent: 'dial', arg: digits };
-  return { intent: frame.intent, arg: sentence.words.slice(start, end).join(' ') };
+  // The postposition is the proof that the "ला" of "मंजुला को" is no case ending.
+  const last = hasEnding(sentence, end) && hasPostposition(sentence, end) ? end + 1 : end;
+  return { intent: frame.intent, arg: sentence.words.slice(start, last).join(' ') };
 }
 
 /** A command that holds a name or a number: the shortest one that leaves no word unexplained. */
 export function namedCommand(sentence: Sentence): Command | null {
-  const { words, kinds } = sentence;
+  const { words, spans, kinds } = sentence;
   const verbs: Kind[] = [...CALLING, 'dial', 'delete', 'remove', 'edit', 'change'];
   if (!verbs.some((verb) => kinds.has(verb))) return null;
+  // A phrase such as "फोन दो" (hand over the phone) is talk, though each of its words could fit.
+  const talks = (span: Span, at: number) => span.kind === 'talk' && span.end > at + 1;
+  if (spans.some((here, at) => here.some((span) => talks(span, at)))) return null;
   const nameLike = words.map((_, at) => canBeName(sentence, at));
   for (let length = 1; length < words.length; length++) {
     for (let start = 0, end = length; end <= words.length; start++, end++) {
-      const isName = length <= LONGEST_NAME && nameLike.slice(start, end).every(Boolean);
+      const isName = nameLike.slice(start, end).every(Boolean) && isWholeName(sentence, start, end);
       const command = commandAround(sentence, start, end, isName);
       if (command) return command;
     }

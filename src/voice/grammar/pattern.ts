@@ -13,7 +13,7 @@ export interface Pattern {
 export function pattern(needs: Need[], allows: Kind[] = []): Pattern {
   return {
     needs: needs.map((need) => [need].flat()),
-    allows: ['polite', ...needs.flat(), ...allows],
+    allows: ['myna', 'polite', ...needs.flat(), ...allows],
   };
 }
 

@@ -18,28 +18,20 @@ export function romanise(word: string): string {
   );
 }
 
-/** The same for a Hindi word in Devanagari and for its usual spellings in Latin letters. */
-export function hindiKey(word: string): string {
-  return romanise(word.replace(/\u0902$/, ''))
-    .replace(/A$/, '')
-    .toLowerCase()
-    .replace(/ee|oo|ph|[zwq]/g, (letters) => SAME_SOUND[letters])
-    .replace(/(.)\1+/g, '$1')
-    .replace(/([aeiou])y(?=[ei])/g, '$1')
-    .replace(/[ae]i/g, 'e')
-    .replace(/au/g, 'o')
-    .replace(/([ei]|ha|..o)n$/, '$1')
-    .replace(/\Ba\B(?![eo])/g, '');
+export const SOUTHERN: Script[] = ['Taml', 'Telu', 'Knda', 'Mlym'];
+
+const SAME_SOUND: Record<string, string> = { ee: 'i', oo: 'u', ph: 'f', z: 'j', w: 'v', q: 'k' };
+
+export function oneLetterPerSound(roman: string): string {
+  return roman.replace(/ee|oo|ph|[zwq]/g, (letters) => SAME_SOUND[letters]);
 }
 
-export const SAME_SOUND: Record<string, string> = {
-  ee: 'i',
-  oo: 'u',
-  ph: 'f',
-  z: 'j',
-  w: 'v',
-  q: 'k',
-};
+/** Kamala is Kamla. The first and last vowels stay: Karan is not Kiran, nor Amit Amita. */
+export function withoutSchwas(roman: string): string {
+  const afterFirst = roman.search(/[aeiou]/) + 1;
+  const rest = roman.slice(afterFirst).replace(/([^aeiou])a(?=[^aeiou])/g, '$1');
+  return roman.slice(0, afterFirst) + rest;
+}
 
 const UNVOICED: Record<string, string> = { g: 'k', d: 't', b: 'p', f: 'p' };
 
@@ -48,18 +40,37 @@ export function unvoiced(roman: string): string {
   return roman.replace(/[gdbf]/g, (letter) => UNVOICED[letter]);
 }
 
+/** The same for a Hindi word in Devanagari and for its usual spellings in Latin letters. */
+export function hindiKey(word: string): string {
+  const roman = romanise(word.replace(/\u0902$/, '')).replace(/([^y]|[aeiouA]y)A$/, '$1');
+  return withoutSchwas(
+    oneLetterPerSound(roman.toLowerCase())
+      .replace(/(.)\1+/g, '$1')
+      .replace(/([aeiou])y(?=[ei])/g, '$1')
+      .replace(/[ae]i/g, 'e')
+      .replace(/au/g, 'o')
+      .replace(/eh/g, 'ah')
+      .replace(/(.[ei]|h[au]|..o)n$/, '$1'),
+  );
+}
+
+/** How each script writes the vowel of "stop". */
+const OPEN_O: Partial<Record<Script, string>> = { Beng: '', Orya: '', Gujr: 'ो', Mlym: 'ो' };
 /** Shorter keys fit too many native words. */
-const SHORTEST_LOAN = 3;
+const SHORTEST_LOAN = 4;
 
 /** The same for an English word written in Devanagari and in `script`; empty if it is too vague. */
 export function loanKey(word: string, script: Script): string {
-  let key = romanise(word.replace('ஃ', '').replace(/റ്റ/g, 'ട'))
-    .toLowerCase()
-    .replace(/([^aeiou])h/g, '$1')
+  const spelled = toDevanagari(word.replace('ஃ', '').replace(/റ്റ/g, 'ട'));
+  let key = romanise(spelled.replace(/\u0949/g, OPEN_O[script] ?? 'ा'));
+  // The south says every vowel that it does not strike out, and so do all in a first syllable.
+  if (SOUTHERN.includes(scriptOf(word))) key = key.replace(/A$/, 'a');
+  key = oneLetterPerSound(key.replace(/^([^aeiouA]*)A/, '$1a').replace(/A/g, ''))
+    .replace(/([stc])h/g, '$1')
+    .replace(/ing?$/, 'im')
     .replace(/ai|ay|ya/g, 'e');
   if (script === 'Taml') key = unvoiced(key).replace(/[cj]/g, 's');
-  if (script === 'Beng' || script === 'Orya') key = key.replace(/v/g, 'b');
-  if (script === 'Arab') key = key.replace(/[eiuvwy'`]/g, '').replace(/z/g, 'j');
-  key = key.replace(/(.)\1+/g, '$1').replace(/\B[ao]\B/g, '');
-  return key.length < SHORTEST_LOAN + (script === 'Arab' ? 1 : 0) ? '' : key;
+  if (script === 'Beng' || script === 'Orya') key = key.replace(/v|bh/g, 'b');
+  key = key.replace(/(.)\1+/g, '$1');
+  return key.length < SHORTEST_LOAN ? '' : key;
 }

@@ -13,7 +13,7 @@ export const MODES = [
     { intent: 'mode', arg: 'things' },
     way(['things'], GOING, ASKING, NEARBY, 'detect', 'find', 'all'),
     way([NEARBY, ['what', 'mode', 'detect']], GOING, ASKING, 'all'),
-    way(['what', 'this'], 'is', 'say'),
+    way(['what', 'this'], 'is', 'say', 'detect'),
     way(['money', 'detect'], GOING),
     way(['money', ['what', 'howMuch'], 'this'], ASKING),
   ),
@@ -26,7 +26,7 @@ export const MODES = [
   ),
   rule(
     { intent: 'mode', arg: 'faces' },
-    way(['face'], GOING, 'detect', 'find'),
+    way(['face'], GOING, 'detect', 'find', 'say'),
     way(['who', ['this', 'is', 'person', 'face', ...NEARBY]], 'say', 'my', 'to', 'detect', 'all'),
     way(['person', ['detect', 'mode']], GOING),
   ),
@@ -46,7 +46,7 @@ export const SEEING = [
   ),
   rule(
     (arg) => ({ intent: 'find', arg }),
-    way(['thing', 'find'], 'my', 'to', 'help'),
+    way(['thing', 'find'], 'my', 'to', 'help', 'say', NEARBY),
     way(['thing', 'where'], 'my', 'is', 'say', 'find', 'detect'),
   ),
   rule(

@@ -12,7 +12,7 @@ export interface Span extends Meaning {
 
 export interface Sentence {
   words: string[];
-  /** For each word, every known phrase that starts there. */
+  /** For each word, every known phrase that starts there, longest first. */
   spans: Span[][];
   kinds: Set<Kind>;
 }
@@ -31,10 +31,16 @@ const NOUNS = new Set<Kind>([
   'commands', 'phone',
 ]);
 
-/** Looks up every run of words. Text too long to be meant for the app has no words. */
-export function readSentence(heard: string, language: Language): Sentence {
-  const all = heard.length > MOST_LETTERS ? [] : wordsOf(heard);
-  const words = all.length > MOST_WORDS ? [] : all;
+/** Recognisers often join these to the word before: "करदो", "କରିଦିଅ". */
+const JOINING = new Set<Kind>(['do', 'say', 'is', 'mode', 'more']);
+const SHORTEST_HALF = 2;
+
+function isNumeral(word: string): boolean {
+  return /^\d+$/.test(word);
+}
+
+/** Looks phrases up for one sentence, working out each word's keys once. */
+function createReader(language: Language) {
   const { spelled, borrowed } = lexiconOf(language);
   const keyers = memo((keyOf: Table['keyOf']) => memo(keyOf));
 
@@ -44,27 +50,41 @@ export function readSentence(heard: string, language: Language): Sentence {
     return keys.includes('') ? [] : (table.meanings.get(keys.join('')) ?? []);
   }
 
-  const isSpelled = memo((word: string) => spelled.some((table) => lookUp(table, [word]).length));
-
-  function meaningsOf(phrase: string[]): Meaning[] {
-    const exact = spelled.flatMap((table) => lookUp(table, phrase));
-    // English "he" is not Hindi "hai": only an unknown word can be a borrowed one.
-    if (phrase.every(isSpelled)) return exact;
-    return exact.concat(lookUp(borrowed[scriptOf(phrase[0])], phrase));
+  function spelledAs(phrase: string[]): Meaning[] {
+    return spelled.flatMap((table) => lookUp(table, phrase));
   }
 
-  const bare = words.map(bareForms);
-  const spans = words.map((word, start) => {
-    if (/^\d+$/.test(word)) {
-      const digits: Span = { kind: 'digits', value: word, end: start + 1 };
-      return word === '1' ? [digits, ...spansFrom(start)] : [digits];
-    }
-    return spansFrom(start);
-  });
+  const isSpelled = memo((word: string) => spelledAs([word]).length > 0);
 
-  function spansFrom(start: number): Span[] {
-    const found: Span[] = [];
-    for (let end = start + 1; end <= Math.min(words.length, start + LONGEST_PHRASE); end++) {
+  function meaningsOf(phrase: string[]): Meaning[] {
+    // English "he" is not Hindi "hai": only an unknown word can be a borrowed one.
+    if (phrase.every(isSpelled)) return spelledAs(phrase);
+    return spelledAs(phrase).concat(lookUp(borrowed[scriptOf(phrase[0])], phrase));
+  }
+
+  function unjoin(word: string): string[] {
+    if (scriptOf(word) === 'Latn' || isSpelled(word)) return [word];
+    for (let at = SHORTEST_HALF; at <= word.length - SHORTEST_HALF; at++) {
+      const [head, tail] = [word.slice(0, at), word.slice(at)];
+      if (isSpelled(head) && spelledAs([tail]).some(({ kind }) => JOINING.has(kind)))
+        return [head, tail];
+    }
+    return [word];
+  }
+
+  return { meaningsOf, unjoin };
+}
+
+/** Looks up every run of words. Text too long to be meant for the app has no words. */
+export function readSentence(heard: string, language: Language): Sentence {
+  const { meaningsOf, unjoin } = createReader(language);
+  const all = heard.length > MOST_LETTERS ? [] : wordsOf(heard);
+  const words = all.length > MOST_WORDS ? [] : all.flatMap(unjoin);
+  const bare = words.map(bareForms);
+
+  const spans = words.map((word, start) => {
+    const found: Span[] = isNumeral(word) ? [{ kind: 'digits', value: word, end: start + 1 }] : [];
+    for (let end = Math.min(words.length, start + LONGEST_PHRASE); end > start; end--) {
       const inflected = bare[end - 1]
         .flatMap((form) => meaningsOf([...words.slice(start, end - 1), form]))
         .filter(({ kind }) => NOUNS.has(kind));
@@ -73,7 +93,7 @@ export function readSentence(heard: string, language: Language): Sentence {
       }
     }
     return found;
-  }
+  });
 
   return { words, spans, kinds: new Set(spans.flat().map(({ kind }) => kind)) };
 }

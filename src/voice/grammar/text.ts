@@ -61,8 +61,11 @@ export function tidy(text: string): string {
     .replace(HAS_TWIN, (letter) => TWINS[letter]);
 }
 
+/** The s of "Ravi's" comes out as a word of its own. */
 export function wordsOf(text: string): string[] {
-  return tidy(text).split(BETWEEN_WORDS).filter(Boolean);
+  return tidy(text.replace(/['’]s\b/gi, ' s'))
+    .split(BETWEEN_WORDS)
+    .filter(Boolean);
 }
 
 /** One key for the spellings of tidy text that differ only in vowel length or joined letters. */
