@@ -72,6 +72,8 @@ export function createPhone(permissions: StandInPermissions) {
     },
     /** The other side hangs up. */
     hangUp,
+    /** One raw event, for the repeats and disorder that Android can produce. */
+    emit: (event: PhoneEvent) => events.emit('event', event),
   };
 }
 

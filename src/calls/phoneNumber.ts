@@ -19,7 +19,8 @@ function parse(text: string, region: Region) {
 /** A number as people write it, in E.164; null when it is not valid for the region. */
 export function toE164(text: string, region: Region): string | null {
   const number = parse(text, region);
-  return number?.isValid() ? number.number : null;
+  // E.164 has no room for an extension, which would be dropped without a word.
+  return number?.isValid() && !number.ext ? number.number : null;
 }
 
 /** Grouped for the eye. The mark keeps the groups in order on a right-to-left screen. */

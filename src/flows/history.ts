@@ -46,7 +46,9 @@ export function createHistoryBrowser({
       navigation.go('savedReading');
       navigation.onLeaving(['savedReading'], player.close);
       player.open(language);
-      player.add(...item.content.split('\n').map((text) => ({ text })));
+      player.add(
+        ...item.content.split('\n').map((text, line) => ({ text, ...item.doubts?.[line] })),
+      );
       player.finish();
     },
 

@@ -132,7 +132,7 @@ export function createForms(parts: Basics & { navigation: Navigation; dialogue: 
     else goToStep(step);
   }
 
-  // Whatever is said while the phone rings is about the call.
+  // Talk on a call must not end up in the form.
   stores.call.subscribe(stopDictation);
 
   return {

@@ -5,8 +5,8 @@ const IMAGE_LIMIT = 512 * 1024;
 const OPEN_BRACE = 0x7b;
 /** The shortest frame, and enough of a longer one to see how its payload starts. */
 const LOOKAHEAD = HEADER_BYTES + CRC_BYTES;
-/** Beyond this many overlapping false images, summing each one would take quadratic time. */
-const OVERLAP_LIMIT = 4;
+/** Summing every one of a run of overlapping false images would take quadratic time. */
+const WASTED_BYTES_LIMIT = 8 * IMAGE_LIMIT;
 
 const KNOWN_TYPES = new Uint8Array(256);
 for (const type of Object.values(FRAME)) KNOWN_TYPES[type] = 1;
@@ -35,7 +35,7 @@ export function createDecoder({ onFrame, onFailure, wantsImages = () => true }: 
   let start = 0;
   let end = 0;
   let discarded = 0;
-  let falseImages = { count: 0, until: 0 };
+  let falseImages = { bytes: 0, until: 0 };
 
   /** The size of the frame at `start`, or 0 if none can begin there. */
   function plausibleSize(): number {
@@ -52,8 +52,8 @@ export function createDecoder({ onFrame, onFailure, wantsImages = () => true }: 
   }
 
   function isIntact(crcAt: number): boolean {
-    if (discarded + start >= falseImages.until) falseImages.count = 0;
-    const suspect = buffer[start] === FRAME.image && falseImages.count >= OVERLAP_LIMIT;
+    if (discarded + start >= falseImages.until) falseImages.bytes = 0;
+    const suspect = buffer[start] === FRAME.image && falseImages.bytes > WASTED_BYTES_LIMIT;
     if (suspect && view.getUint16(crcAt - 2) !== 0xffd9) return false;
     return checksum(buffer.subarray(start, crcAt)) === view.getUint16(crcAt, true);
   }
@@ -73,7 +73,7 @@ export function createDecoder({ onFrame, onFailure, wantsImages = () => true }: 
       } else {
         if (type === FRAME.image) {
           const until = Math.max(falseImages.until, discarded + start + size);
-          falseImages = { count: falseImages.count + 1, until };
+          falseImages = { bytes: falseImages.bytes + size, until };
         }
         start++;
         onFailure?.(type);

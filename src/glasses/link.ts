@@ -17,6 +17,7 @@ import { createReceiver, type Receiver } from './receiver';
 
 const PING_MS = 500;
 const HANDSHAKE_MS = 5000;
+const LOOK_AGAIN_MS = 1500;
 const CRC_RULE = { limit: 10, windowMs: 10_000 };
 const RECONNECT_RULE = { limit: 3, windowMs: 90_000 };
 
@@ -131,6 +132,12 @@ export function createLink({ serial, clock }: Ports, stores: Stores) {
     }
   }
 
+  async function connectIfAllowed(): Promise<void> {
+    const found = await serial.probe().catch(() => 'absent');
+    const waiting = state() === 'none' || stores.link.getState().fault === 'denied';
+    if (found === 'ready' && waiting) await connect();
+  }
+
   function reconnect(): void {
     reconnects = withNow(reconnects, RECONNECT_RULE.windowMs);
     if (reconnects.length > RECONNECT_RULE.limit) return fail('unstable');
@@ -191,9 +198,13 @@ export function createLink({ serial, clock }: Ports, stores: Stores) {
 
     start(): Promise<void> {
       serial.onData((bytes) => receiver?.push(bytes));
-      serial.onDetach(unplugged);
-      // Attach events repeat; acting only on the first never asks again after a refusal.
-      serial.onAttach(() => state() === 'none' && connect());
+      serial.onDetach(() => {
+        unplugged();
+        // A port can break with the cable still in, and no attach event follows that.
+        clock.after(LOOK_AGAIN_MS, connectIfAllowed);
+      });
+      // Attach events repeat, and must never bring the prompt back after a refusal.
+      serial.onAttach(() => (state() === 'none' ? connect() : connectIfAllowed()));
       return connect();
     },
   };

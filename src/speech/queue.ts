@@ -97,6 +97,13 @@ export function createSpeechQueue({ clock, speaker, rate, onStart, onEnd }: Queu
     onStart(text, lastFinished === item);
   }
 
+  function isReplacedBy(old: Item, { topic, priority }: Item): boolean {
+    if (!topic || old.topic !== topic) return false;
+    // A warning cut off by its own repeats would never be heard whole.
+    const mustFinish = old === turn?.item && isWarning(priority);
+    return rankOf(priority) < rankOf(old.priority) || (priority === old.priority && !mustFinish);
+  }
+
   function drop(matches: (item: Item) => boolean): boolean {
     const found = items.some(matches);
     discard(matches);
@@ -125,8 +132,7 @@ export function createSpeechQueue({ clock, speaker, rate, onStart, onEnd }: Queu
           },
         };
         signal?.addEventListener('abort', abort);
-        if (topic)
-          discard((other) => other.topic === topic && rankOf(other.priority) >= rankOf(priority));
+        discard((other) => isReplacedBy(other, item));
         const behind = items.findIndex((other) => rankOf(other.priority) > rankOf(priority));
         items.splice(behind < 0 ? items.length : behind, 0, item);
         advance();

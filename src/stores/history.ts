@@ -1,7 +1,7 @@
 import type { Ports } from '@/ports';
 import { createAlarm } from '@/time/alarm';
 
-import { type HistoryItem, historyItemSchema } from './records';
+import { type Doubt, type HistoryItem, historyItemSchema } from './records';
 import { createSavedList } from './saved';
 import type { Vault } from './vault';
 
@@ -14,7 +14,11 @@ function newestFirst(a: HistoryItem, b: HistoryItem): number {
   return a.createdAt < b.createdAt ? 1 : -1;
 }
 
-export function createHistory(vault: Vault, { clock, newId }: Pick<Ports, 'clock' | 'newId'>) {
+export function createHistory(
+  vault: Vault,
+  { clock, newId }: Pick<Ports, 'clock' | 'newId'>,
+  isRegistered: () => boolean,
+) {
   const list = createSavedList(vault, 'history', historyItemSchema, newestFirst);
   const batch = createAlarm(clock);
   let waiting: HistoryItem[] = [];
@@ -44,7 +48,9 @@ export function createHistory(vault: Vault, { clock, newId }: Pick<Ports, 'clock
     flush,
     isEmpty: () => !waiting.length && !list.all().length,
 
-    record(kind: HistoryItem['kind'], content: string, lang: string): void {
+    record(kind: HistoryItem['kind'], content: string, lang: string, doubts?: Doubt[]): void {
+      // Warnings go on after "delete all data", but must leave nothing behind.
+      if (!isRegistered()) return;
       // Distinct times keep the order the same after a restart.
       lastTime = Math.max(lastTime + 1, clock.date().getTime());
       waiting.push({
@@ -52,6 +58,7 @@ export function createHistory(vault: Vault, { clock, newId }: Pick<Ports, 'clock
         kind,
         content,
         lang,
+        doubts,
         createdAt: new Date(lastTime).toISOString(),
       });
       if (kind === 'text') void flush();

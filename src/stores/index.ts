@@ -27,11 +27,12 @@ export type Stores = ReturnType<typeof createStores>;
 
 export function createStores(ports: Pick<Ports, 'storage' | 'clock' | 'newId'>) {
   const vault = createVault(ports);
+  const profile = createSavedRecord(vault, 'profile', profileSchema, null);
   const settings = createSavedRecord(vault, 'settings', settingsSchema, settingsSchema.parse({}));
 
   return {
     vault,
-    profile: createSavedRecord(vault, 'profile', profileSchema, null),
+    profile,
     settings: {
       ...settings,
       change: (change: Partial<Settings>) =>
@@ -39,7 +40,7 @@ export function createStores(ports: Pick<Ports, 'storage' | 'clock' | 'newId'>) 
     },
     contacts: createSavedList(vault, 'contact', contactSchema, byName),
     people: createSavedList(vault, 'person', personSchema, byName),
-    history: createHistory(vault, ports),
+    history: createHistory(vault, ports, () => profile.getState() !== null),
 
     link: createStore(() => NO_LINK),
     mode: createStore(() => NO_MODE),

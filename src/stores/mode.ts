@@ -1,6 +1,8 @@
 import type { MessageKey, Phrase } from '@/i18n';
 import type { Box, Picture } from '@/ports/vision';
 
+import type { Doubt } from './records';
+
 export type ModeName = 'things' | 'read' | 'faces' | 'enrol' | 'walk';
 export type Band = 'near' | 'mid' | 'far';
 
@@ -30,10 +32,8 @@ export const NO_MODE: ModeState = {
   enrolled: null,
 };
 
-export interface ReadingLine {
+export interface ReadingLine extends Doubt {
   text: string;
-  doubtful?: boolean;
-  unclearNumbers?: string[];
 }
 
 export interface Reading {

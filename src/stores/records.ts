@@ -50,11 +50,18 @@ export type FacePerson = z.infer<typeof personSchema>;
 export const contactSchema = z.object({ id, name, phone });
 export type Contact = z.infer<typeof contactSchema>;
 
+const doubtSchema = z
+  .object({ doubtful: z.boolean(), unclearNumbers: z.array(z.string()) })
+  .partial();
+export type Doubt = z.infer<typeof doubtSchema>;
+
 export const historyItemSchema = z.object({
   id,
   kind: z.enum(['text', 'object', 'currency', 'face', 'obstacle']),
   content: z.string(),
   lang: z.string(),
   createdAt,
+  /** One for each line of a reading, so that it sounds no surer the second time. */
+  doubts: z.array(doubtSchema).optional(),
 });
 export type HistoryItem = z.infer<typeof historyItemSchema>;

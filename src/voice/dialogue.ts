@@ -90,6 +90,9 @@ export function createDialogue({ ports, stores, speech, t }: Basics, listener: L
 
   const dismiss = () => stores.question.getState().open?.answer(null);
 
+  // Whatever is said while the phone rings is about the call.
+  stores.call.subscribe(({ phase }) => phase === 'ringing' && dismiss());
+
   return {
     dismiss,
     /** Whether a question is being put or its answer awaited. */

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type KeyboardEvent, type ReactNode, useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TARGET } from '@/theme/metrics';
@@ -14,6 +14,13 @@ interface TouchProps extends Pick<PressableProps, 'onLayout' | 'aria-checked' | 
   children: ReactNode;
 }
 
+/** A browser presses only buttons with the space bar, though switches and options need it too. */
+function pressOnSpace(event: KeyboardEvent<HTMLElement>): void {
+  if (event.key !== ' ') return;
+  event.preventDefault();
+  event.currentTarget.click();
+}
+
 /** Every target: large, labelled, dimmed while pressed and ringed under keyboard focus. */
 export function Touch({ label, role = 'button', disabled, style, ...rest }: TouchProps) {
   const styles = useStyles();
@@ -25,6 +32,7 @@ export function Touch({ label, role = 'button', disabled, style, ...rest }: Touc
       role={role}
       aria-label={label}
       disabled={disabled}
+      {...(role !== 'button' && { onKeyDown: pressOnSpace })}
       onPointerDown={() => setFocus('pointer')}
       onFocus={() => setFocus((by) => (by === 'pointer' ? by : 'keyboard'))}
       onBlur={() => setFocus('none')}

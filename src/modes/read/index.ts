@@ -33,11 +33,10 @@ async function read(parts: Parts, run: Run): Promise<void> {
     player.open(language);
     for (let line; (line = await run.guard(nextLine()));) player.add(line);
     player.finish();
-    const text = stores.reading
-      .getState()
-      .lines.map((line) => line.text)
-      .join('\n');
-    if (text) stores.history.record('text', text, localeOf(language));
+    const { lines } = stores.reading.getState();
+    const text = lines.map((line) => line.text).join('\n');
+    const doubts = lines.map(({ doubtful, unclearNumbers }) => ({ doubtful, unclearNumbers }));
+    if (text) stores.history.record('text', text, localeOf(language), doubts);
     else void run.say(t('read.noText'));
   }
 
