@@ -160,6 +160,18 @@ export async function openApp(t: TestContext, options: AppOptions = {}) {
     outsideRequests,
     inPage,
     ...listenTo(page),
+    press: (name: string) => phone.getByRole('button', { name, exact: true }).click(),
+    shows: (title: string) => phone.getByRole('heading', { name: title, exact: true }).waitFor(),
+    quiet: () => page.waitForFunction(() => window.myna.app.speech.backlog() === 0),
+
+    /** The stored records of one kind, or of all kinds if it is empty. */
+    async stored(kind: string) {
+      const rows = Object.entries(await inPage(({ storage }) => storage.rows()));
+      return rows
+        .filter(([key]) => key.startsWith(`myna:${kind}`))
+        .map(([, text]) => JSON.parse(text!).data);
+    },
+
     plugIn: () => inPage(({ glasses }) => glasses.plugIn()),
     unplug: () => inPage(({ glasses }) => glasses.unplug()),
     scene: (name: SampleName) => inPage(({ setScene }, name) => setScene(name), name),
@@ -174,4 +186,13 @@ export async function openApp(t: TestContext, options: AppOptions = {}) {
       return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
     },
   };
+}
+
+/** The app on the Modes tab, with the glasses connected. */
+export async function openConnected(t: TestContext, options?: AppOptions) {
+  const app = await openApp(t, options);
+  await app.plugIn();
+  await app.heard(/82/);
+  await app.phone.getByRole('tablist').waitFor();
+  return app;
 }
