@@ -21,7 +21,7 @@ export type Concept =
   | 'help' | 'commands' | 'status' | 'connected' | 'glasses' | 'connect' | 'home' | 'calls'
   | 'history' | 'settings' | 'about' | 'list' | 'saved'
   // Speech.
-  | 'stop' | 'end' | 'pause' | 'moment' | 'awhile' | 'resume' | 'repeat' | 'again' | 'try' | 'retry' | 'next' | 'ahead'
+  | 'stop' | 'enough' | 'end' | 'pause' | 'moment' | 'awhile' | 'resume' | 'repeat' | 'again' | 'try' | 'retry' | 'next' | 'ahead'
   | 'previous' | 'above' | 'last' | 'line' | 'fast' | 'hurry' | 'slow' | 'tooFast' | 'tooSlow' | 'speaking'
   | 'speed' | 'more' | 'less'
   // Seeing.

@@ -1,7 +1,10 @@
+import type { Honorific } from '@/i18n/vocabulary';
+
 import { memo } from './grammar/memo';
 import { outlinesOf } from './grammar/nameOutline';
 import {
   heardWords,
+  joined,
   type NameParts,
   type NameWord,
   partsOf,
@@ -20,6 +23,9 @@ const SAME = 1;
 const SAME_BUT_TITLE = 0.98;
 /** The best score that still needs a question. */
 const DOUBTFUL = 0.95;
+/** Another candidate this good makes "Mehta" too little to go by for Dr Mehta. */
+const RIVAL = 0.85;
+const UNSAID_WORD = 0.02;
 const WORTH_ASKING = 0.45;
 /** Words less alike than this count as unrelated. */
 const ALIKE = 0.65;
@@ -51,33 +57,43 @@ function wordLikeness(heard: NameWord, saved: NameWord): number {
 
 type Compare = (heard: NameWord) => (saved: NameWord) => number;
 
+/** With one of these, "Ravi" is the name of someone's husband or son. */
+const RELATIVES: (Honorific | undefined)[] = ['mrs', 'mother', 'father'];
+
 function titleScore(heard: NameWord[], saved: NameWord[], compare: Compare): number {
   const agree = heard.every((title) => saved.some((other) => compare(title)(other) === 1));
-  if (agree) return heard.length === saved.length ? SAME : SAME_BUT_TITLE;
-  // "Ravi bhai" is Ravi, but "Mrs Ravi" and "Ravi's mother" are not.
-  const harmless = heard.every(({ honorific }) => honorific === 'kin' || honorific === 'mr');
-  return harmless && saved.length === 0 ? SAME_BUT_TITLE : DOUBTFUL;
+  if (agree && heard.length === saved.length) return SAME;
+  const harmless = agree
+    ? !saved.some(({ honorific }) => RELATIVES.includes(honorific))
+    : saved.length === 0 &&
+      heard.every(({ honorific }) => honorific === 'kin' || honorific === 'mr');
+  return harmless ? SAME_BUT_TITLE : DOUBTFUL;
+}
+
+/** Word for word, or with two words run together, as in Ravikumar. */
+function isSameName(heard: NameWord[], saved: NameWord[], compare: Compare): boolean {
+  if (heard.length === saved.length) return heard.every((word, i) => compare(word)(saved[i]) === 1);
+  return heard.length + saved.length === 3 && wordLikeness(joined(heard), joined(saved)) === 1;
 }
 
 function score(heard: NameParts, saved: NameParts, compare: Compare): number {
-  const inOrder =
-    heard.core.length === saved.core.length &&
-    heard.core.every((word, i) => compare(word)(saved.core[i]) === 1);
-  if (inOrder) {
-    const relative = saved.titles.some(
-      ({ honorific }) => honorific === 'mother' || honorific === 'father',
-    );
-    return relative && heard.titles.length === 0
-      ? DOUBTFUL
-      : titleScore(heard.titles, saved.titles, compare);
-  }
+  if (isSameName(heard.core, saved.core, compare))
+    return titleScore(heard.titles, saved.titles, compare);
   const words = [...saved.core, ...saved.titles];
   const matched = heard.core.reduce(
     (sum, word) => sum + Math.max(0, ...words.map(compare(word))),
     0,
   );
   const unsaid = Math.max(0, saved.core.length - heard.core.length);
-  return (DOUBTFUL * matched) / heard.core.length - 0.02 * unsaid;
+  return (DOUBTFUL * matched) / heard.core.length - UNSAID_WORD * unsaid;
+}
+
+function outlinesSaid({ core }: NameParts): Set<string> {
+  const words = core.length === 2 ? [...core, joined(core)] : core;
+  const forms = words.flatMap(({ forms, honorific }) =>
+    honorific && honorific !== 'kin' ? [...forms, ...wordsFor(honorific)] : forms,
+  );
+  return new Set(forms.flatMap(outlinesOf));
 }
 
 /**
@@ -89,13 +105,7 @@ export function matchName<T extends { name: string }>(
   candidates: readonly T[],
 ): { sure: T | null; close: T[] } {
   const said = partsOf(heard.length > LONGEST_HEARD ? [] : heardWords(heard));
-  const outlines = new Set(
-    said.core
-      .flatMap(({ forms, honorific }) =>
-        honorific && honorific !== 'kin' ? [...forms, ...wordsFor(honorific)] : forms,
-      )
-      .flatMap(outlinesOf),
-  );
+  const outlines = outlinesSaid(said);
   const isSaid = (outline: string) => outlines.has(outline);
   const wordOnce = memo(savedWord);
   const compare: Compare = memo((word) => memo((saved) => wordLikeness(word, saved)));
@@ -110,8 +120,8 @@ export function matchName<T extends { name: string }>(
   }
   ranked.sort((a, b) => b.fit - a.fit);
 
-  const [best, second] = ranked;
-  if (best?.fit >= SAME_BUT_TITLE && best.fit !== second?.fit)
-    return { sure: best.candidate, close: [] };
+  const [best, second = 0] = ranked.slice(0, 2).map(({ fit }) => fit);
+  const isSure = best === SAME ? second < SAME : best === SAME_BUT_TITLE && second < RIVAL;
+  if (isSure) return { sure: ranked[0].candidate, close: [] };
   return { sure: null, close: ranked.slice(0, MOST_CLOSE).map(({ candidate }) => candidate) };
 }

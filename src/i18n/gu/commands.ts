@@ -49,7 +49,7 @@ export const commands: CommandWords = {
   about: '(|એપ) વિશે',
   list: 'યાદી',
   saved: 'સાચવેલા, ઓળખીતા',
-  stop: 'રોક(|ો), બસ, ચૂપ, અટકાવ(|ો)',
+  stop: 'રોક(|ો), ચૂપ, અટકાવ(|ો)',
   end: 'પૂર(ો|ું), સમાપ્ત',
   pause: 'થોભ(|ો|ાવો), ઊભ(ા|ો|ી) (રહો|રહે|રે), રાહ (જુઓ|જો), અટકો, પોઝ',
   resume: 'ચાલુ રાખ(|ો), વાંચતા રહો, આગળ વધ(|ો)',
@@ -123,4 +123,5 @@ export const commands: CommandWords = {
   moment: 'એક મિનિટ',
   awhile: 'થોડી વાર',
   speech: 'અવાજ',
+  enough: 'બસ',
 };

@@ -131,4 +131,6 @@ export const commands: CommandWords = {
   moment: 'ஒரு (நிமிடம்|நிமிஷம்)',
   awhile: '(கொஞ்ச|சிறிது) நேரம்',
   speech: 'குரல்',
+  latin: 'லத்தீன்',
+  gurmukhi: 'குர்முகி',
 };

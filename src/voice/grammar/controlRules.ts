@@ -28,7 +28,9 @@ export const STATUS = rule(
 
 export const STOP = rule(
   { intent: 'stop' },
-  way([['stop', 'off']], ACTIVITIES, 'all'),
+  way([['stop', 'off']], ACTIVITIES, 'all', 'enough'),
+  // Only alone: "बस पढ़ो" is "just read".
+  way(['enough']),
   way(['end', ACTIVITIES]),
 );
 

@@ -34,5 +34,12 @@ export function outlinesOf(name: string): string[] {
       outline += last = family;
     }
   }
+  // Neighbours may be heard as one word.
+  for (let i = outlines.length - 1; i > 0; i--) {
+    const first = outlines[i - 1];
+    const second = outlines[i];
+    const isKept = 'nrl'.includes(second[0]) && !first.endsWith(second[0]);
+    outlines.push(first + (isKept ? second : second.slice(1)));
+  }
   return outlines;
 }

@@ -49,6 +49,14 @@ export function savedWord(word: string): NameWord {
   return nameWord([word]);
 }
 
+/** One word, or two run together. */
+export function joined([first, second]: NameWord[]): NameWord {
+  if (!second) return first;
+  // A word is read in one script, so two scripts do not join.
+  if (first.sounds[0].script !== second.sounds[0].script) return savedWord('');
+  return nameWord(second.forms.slice(0, second.trusted).map((form) => first.forms[0] + form));
+}
+
 /** A name that is only a title, such as "Amma" or "Doctor", keeps it as its core. */
 export function partsOf(words: NameWord[]): NameParts {
   const core = words.filter(({ honorific }) => !honorific);

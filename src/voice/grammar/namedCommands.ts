@@ -142,7 +142,7 @@ function isRemark(sentence: Sentence, start: number, end: number, frame: Frame):
   const name = words.slice(start, end).filter((word) => !honorificOf(word));
   if (name.some(looksLikeVerb)) return true;
   if (frame.marked || scriptOf(words[start - 1]) === 'Latn') return false;
-  return name.length > 2 || (kinds.has('phone') && !kinds.has('call'));
+  return name.length > 2 || !kinds.has('call');
 }
 
 function commandAround(

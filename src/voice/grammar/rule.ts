@@ -1,5 +1,4 @@
 import type { Command } from '../intents';
-import type { Kind } from './lexicon';
 import { fit, type Need, type Pattern, pattern } from './pattern';
 import type { Sentence } from './sentence';
 

@@ -20,8 +20,8 @@ const CHANDRABINDU = inEveryScript('\u0901');
 const VIRAMA = inEveryScript('\u094d');
 const LONG_VOWELS = inEveryScript('ईऊएओ\u0940\u0942\u0947\u094b');
 const UNSPOKEN =
-  /['’`\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff\u0640]|[\u064b-\u0652\u0670\u0a71]/g;
-const BETWEEN_WORDS = /[\s!-/:-@[-`{-~।॥،؛؟۔\u2010-\u2027]+/;
+  /['’`\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff\u0640]|[\u064b-\u0652]|\u0670|\u0a71|\ufe0f/g;
+const BETWEEN_WORDS = /[\s!-/:-@[-`{-~।॥،؛؟۔\u2010-\u2bff\ud800-\udfff]+/;
 
 /** Letters with two encodings: Malayalam's chillus, Gurmukhi's tippi, Arabic forms in Urdu. */
 // prettier-ignore
