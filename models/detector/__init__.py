@@ -1,0 +1,1 @@
+"""The line detector: drawn scenes, training, and the graphs around it."""
