@@ -19,7 +19,7 @@ SAME_FACE_OVERLAP = 0.3
 MESH_SIDE, MESH_MARGIN = 192, 1.5
 MESH_BYTES = slice(2_495_952, 3_737_848)
 
-# Where the mesh's points lie in dlib's own face chips.
+# The mesh's eye corners and the base of the nose, where dlib's own chips have them.
 CHIP_POINTS = {
     33: (-0.5059, -0.3817),
     133: (-0.2212, -0.3612),
@@ -51,7 +51,9 @@ def write_detector(flatbuffer: bytes) -> None:
     offsets, logits = add_network(g, flatbuffer, centred(g, planes))
 
     # A row is the box's centre and size, then the eye on the left and the one on the right.
-    anchors = (np.mgrid[: HEIGHT // STRIDE, : WIDTH // STRIDE][::-1].reshape(2, -1).T + 0.5) * STRIDE
+    anchors = (
+        np.mgrid[: HEIGHT // STRIDE, : WIDTH // STRIDE][::-1].reshape(2, -1).T + 0.5
+    ) * STRIDE
     origins = g("MatMul", anchors, np.kron([1, 0, 1, 1], np.eye(2)))
     rows = g("Add", g("Slice", offsets, [0], [8], [1]), origins)
     scores = g("Sigmoid", g("Reshape", logits, [-1]))
@@ -89,7 +91,7 @@ def write_aligner(flatbuffer: bytes) -> None:
     g.save(
         MODELS / "faces-aligner.onnx",
         chip=(g("MatMul", g("Reshape", points, [-1]), fit), [4]),
-        presence=(g("Sigmoid", g("Reshape", logit, [1])), [1]),
+        presence=(g("Reshape", logit, [1]), [1]),
     )
 
 

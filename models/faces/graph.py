@@ -22,18 +22,16 @@ class Graph:
         self.inputs = [picture, *(floats(name, shape) for name, shape in inputs.items())]
 
     def constant(self, value: Any) -> str:
-        if not isinstance(value, TensorProto):
-            array = np.asarray(value)
-            value = numpy_helper.from_array(array.astype("f4") if array.dtype == "f8" else array)
-        value.name = next(self.names)
-        self.constants.append(value)
-        return value.name
+        array, name = np.asarray(value), next(self.names)
+        narrowed = array.astype("f4") if array.dtype == "f8" else array
+        self.constants.append(numpy_helper.from_array(narrowed, name))
+        return name
 
     def __call__(self, operator: str, *inputs: Any, **attributes: Any) -> str:
         """Adds a node. An input is a value's name, or anything else as a constant."""
         names = [each if isinstance(each, str) else self.constant(each) for each in inputs]
         output = next(self.names)
-        self.nodes.append(helper.make_node(operator, names, [output], **attributes))
+        self.nodes.append(helper.make_node(operator, names, [output], output, **attributes))
         return output
 
     def to_float(self, value: Any) -> str:

@@ -1,11 +1,10 @@
-"""dlib's face recognition network, with each weight a reference into its author's file."""
+"""dlib's face recognition network (`anet_type` in its example), read from its author's file."""
 
 import re
-from math import prod
+from dataclasses import dataclass
 from pathlib import Path
 
 import numpy as np
-from onnx import TensorProto
 
 from faces.graph import Graph
 
@@ -16,39 +15,38 @@ MEAN_COLOUR = np.array([122.782, 117.001, 104.298]).reshape(3, 1, 1)
 LEVELS = [(32, 3), (64, 4), (128, 3), (256, 3), (256, 1)]
 
 
-class Weights:
-    """Walks through the file's tensors in order."""
+@dataclass
+class Origin:
+    """A tensor is the floats at `offset` in dlib's file, each row times its gain."""
 
-    def __init__(self, folder: Path) -> None:
-        self.data = (folder / WEIGHTS_FILE).read_bytes()
-        self.layers = re.finditer(rb"con_4|affine_|fc_2", self.data)
+    offset: int
+    gains: np.ndarray
 
-    def take(self, *shapes: list[int], header: int = 5) -> list[TensorProto]:
-        """The next layer's parameters. They follow `header` integers, each after its length."""
-        at = next(self.layers).end()
+
+def add_resnet(g: Graph, folder: Path, chips: str) -> tuple[str, dict[str, Origin]]:
+    """Turns RGB chips [N, 3, 150, 150] into descriptors [N, 128], and lists the tensors it read."""
+    data = (folder / WEIGHTS_FILE).read_bytes()
+    layers = re.finditer(rb"con_4|affine_|fc_2", data)
+    origins = {}
+
+    def take(count: int, header: int = 5) -> tuple[int, np.ndarray]:
+        # A layer's parameters follow its name and a few integers, each led by its length.
+        at = next(layers).end()
         for _ in range(header):
-            at += 1 + self.data[at]
-        tensors = []
-        for shape in shapes:
-            tensor = TensorProto(dims=shape, data_type=TensorProto.FLOAT)
-            tensor.data_location = TensorProto.EXTERNAL
-            length = 4 * prod(shape)
-            for key, value in {"location": WEIGHTS_FILE, "offset": at, "length": length}.items():
-                tensor.external_data.add(key=key, value=str(value))
-            tensors.append(tensor)
-            at += length
-        return tensors
+            at += 1 + data[at]
+        return at, np.frombuffer(data, "<f4", count, at)
 
-
-def add_resnet(g: Graph, folder: Path, chips: str) -> str:
-    """Turns RGB chips [N, 3, 150, 150] into dlib's descriptors [N, 128]."""
-    weights = Weights(folder)
+    def traced(offset: int, values: np.ndarray, gains: np.ndarray) -> str:
+        name = g.constant((values.T * gains).T)
+        origins[name] = Origin(offset, gains)
+        return name
 
     def layer(x: str, before: int, after: int, kernel: int = 3, stride: int = 1) -> str:
-        filters = weights.take([after, before, kernel, kernel], [after])
-        scale, shift = weights.take([after, 1, 1], [after, 1, 1])
-        x = g("Conv", x, *filters, strides=[stride] * 2, pads=[int(stride == 1)] * 4)
-        return g("Add", g("Mul", x, scale), shift)
+        offset, values = take(after * before * kernel**2 + after)
+        scale, shift = take(2 * after)[1].reshape(2, after)
+        filters = traced(offset, values[:-after].reshape(after, before, kernel, kernel), scale)
+        bias = values[-after:] * scale + shift
+        return g("Conv", x, filters, bias, strides=[stride] * 2, pads=[int(stride == 1)] * 4)
 
     x = layer(g("Div", g("Sub", chips, MEAN_COLOUR), 256.0), 3, 32, kernel=7, stride=2)
     x = g("MaxPool", g("Relu", x), kernel_shape=[3, 3], strides=[2, 2])
@@ -60,10 +58,11 @@ def add_resnet(g: Graph, folder: Path, chips: str) -> str:
             if halves:
                 # dlib sums unequal maps by padding the smaller with zeros.
                 short = side // 2 - (side - 1) // 2
-                y = g("Pad", y, [0] * 6 + [short, short])
+                y = g("Pad", y, [0] * 6 + [short, short]) if short else y
                 x = g("AveragePool", x, kernel_shape=[2, 2], strides=[2, 2])
-                x = g("Pad", x, [0] * 5 + [after - before, 0, 0])
+                x = g("Pad", x, [0] * 5 + [after - before, 0, 0]) if after > before else x
                 before, side = after, side // 2
             x = g("Relu", g("Add", x, y))
+    offset, matrix = take(256 * 128, header=7)
     pooled = g("Flatten", g("GlobalAveragePool", x))
-    return g("MatMul", pooled, *weights.take([256, 128], header=7))
+    return g("MatMul", pooled, traced(offset, matrix.reshape(256, 128), np.ones(256))), origins

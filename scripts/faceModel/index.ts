@@ -3,7 +3,7 @@ import { mkdir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { fromBinary, toBinary } from '@bufbuild/protobuf';
-import { ModelProtoSchema, TensorProto_DataLocation } from 'onnx-buf';
+import { ModelProtoSchema, type TensorProto, TensorProto_DataType } from 'onnx-buf';
 import writeFileAtomic from 'write-file-atomic';
 
 import { getWeights, ROOT, sha256, type WeightsSource } from './weights';
@@ -38,16 +38,27 @@ export async function ensureFaceModel({
   return file;
 }
 
-function fillIn(skeleton: Uint8Array, weights: Uint8Array): Uint8Array {
+function fillIn(skeleton: Uint8Array, weights: Buffer): Uint8Array {
   const model = fromBinary(ModelProtoSchema, skeleton);
   for (const tensor of model.graph?.initializer ?? []) {
-    if (tensor.dataLocation !== TensorProto_DataLocation.EXTERNAL) continue;
-    const { offset, length } = Object.fromEntries(
-      tensor.externalData.map(({ key, value }) => [key, Number(value)]),
-    );
-    tensor.rawData = new Uint8Array(weights.subarray(offset, offset + length));
-    tensor.dataLocation = TensorProto_DataLocation.DEFAULT;
+    if (tensor.externalData.length === 0) continue;
+    tensor.rawData = new Uint8Array(valuesOf(tensor, weights).buffer);
+    tensor.floatData = [];
     tensor.externalData = [];
   }
   return toBinary(ModelProtoSchema, model);
+}
+
+/** A hollow tensor holds its offset in dlib's file, and a gain for each of its rows. */
+function valuesOf(
+  { dims, dataType, externalData, floatData: gains }: TensorProto,
+  weights: Buffer,
+) {
+  const offset = Number(externalData[0].value);
+  const length = Number(dims.reduce((product, size) => product * size));
+  const rowLength = length / gains.length;
+  const values = new Float32Array(length).map(
+    (_, index) => weights.readFloatLE(offset + 4 * index) * gains[Math.floor(index / rowLength)],
+  );
+  return dataType === TensorProto_DataType.INT8 ? new Int8Array(values.map(Math.round)) : values;
 }

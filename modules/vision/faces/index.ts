@@ -12,8 +12,9 @@ const DETECTOR = 'faces-detector';
 const ALIGNER = 'faces-aligner';
 const EMBEDDING = 'faces-embedding';
 
-const MIN_SCORE = 0.5;
-const MIN_PRESENCE = 0.5;
+const MIN_SCORE = 0.3;
+/** A logit. */
+const MIN_PRESENCE = 5;
 /** In pixels. A narrower face is seldom matched, so "unknown person" would mislead. */
 const MIN_WIDTH = 50;
 
