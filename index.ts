@@ -12,7 +12,7 @@ import { createPermissions } from '@/services/permissions';
 import { createPulse } from '@/services/pulse';
 import { createRecogniser } from '@/services/recogniser';
 import { createSpeaker } from '@/services/speaker';
-import { screenReader, watchFocus, watchOnline } from '@/services/watches';
+import { screenReader, watchFocus, watchLargeText, watchOnline } from '@/services/watches';
 import { startMyna } from '@/start';
 
 import { phone, screeningRole } from './modules/myna-phone';
@@ -52,6 +52,7 @@ const ports: Ports = {
   pulse: createPulse(vibrateAsAlarm),
   watchOnline,
   watchFocus,
+  watchLargeText,
   newId: randomUUID,
 };
 

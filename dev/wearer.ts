@@ -28,14 +28,16 @@ export function createWearer(
 ) {
   const store = createStore<WearerState>(() => ({ waiting: null, heard: [] }));
   let lastSound = -Infinity;
+  let beganAt = 0;
   let turns = 0;
 
   speaker.subscribe((_, before) => {
     if (before.transcript.some(({ kind }) => kind === 'speaking')) lastSound = clock.now();
   });
   recogniser.port.onEvent((event) => {
+    if (event.type === 'voice-began') beganAt = clock.now();
     if (event.type !== 'heard') return;
-    const entry = { at: clock.now(), phrase: event.alternatives[0] };
+    const entry = { at: beganAt, phrase: event.alternatives[0] };
     store.setState(({ heard }) => ({ heard: appended(heard, entry) }));
   });
 

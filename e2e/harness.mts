@@ -181,8 +181,15 @@ export async function openApp(t: TestContext, options: AppOptions = {}) {
 
     /** What axe finds wrong, one line for each element. */
     async violations(selector: 'main' | 'aside' | 'html' = 'main'): Promise<string[]> {
-      await page.evaluate(axe.source);
-      const { violations } = await page.evaluate<axe.AxeResults>(`axe.run('${selector}')`);
+      if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+      const { violations } = await page.evaluate(
+        (selector) =>
+          window.axe.run(selector, {
+            resultTypes: ['violations'],
+            rules: { 'color-contrast-enhanced': { enabled: selector === 'main' } },
+          }),
+        selector,
+      );
       return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
     },
   };

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { Buffer } from 'node:buffer';
 import { test } from 'node:test';
 
 import sharp from 'sharp';
@@ -10,7 +11,9 @@ import { openApp } from './harness.mts';
 /** Asks the glasses for a picture as the app does, and checks the frame that comes back. */
 async function capture(app) {
   await app.plugIn();
-  await app.page.waitForFunction(() => myna.app.stores.link.getState().state === 'connected');
+  await app.page.waitForFunction(
+    () => window.myna.app.stores.link.getState().state === 'connected',
+  );
   const frame = await app.inPage(
     ({ glasses }, { request, image }) =>
       new Promise((resolve) => {
@@ -65,7 +68,7 @@ test('the webcam becomes frames, and is let go when another scene is chosen', as
   const app = await openApp(t);
   await app.page.context().grantPermissions(['camera']);
   await app.panel.getByRole('checkbox', { name: 'Webcam' }).click();
-  const stream = await app.page.waitForFunction(() => myna.camera.getState().webcam);
+  const stream = await app.page.waitForFunction(() => window.myna.camera.getState().webcam);
   await capture(app);
   await app.panel.getByRole('radio', { name: 'Cup' }).check();
   assert.equal(await stream.evaluate(({ active }) => active), false);

@@ -18,6 +18,7 @@ function followSystem(core: Core): void {
   const { ports, stores, i18n } = core;
   ports.watchOnline((online) => stores.system.setState({ online }));
   ports.screenReader.watch((screenReader) => stores.system.setState({ screenReader }));
+  ports.watchLargeText((largeText) => stores.layout.setState({ largeText }));
   ports.watchFocus((focused) => stores.system.setState({ focused }));
   stores.system.subscribe((now, before) => now.focused && !before.focused && recheck(core));
   stores.profile.subscribe((profile) =>

@@ -14,6 +14,7 @@ export function PhoneDrawer() {
       <Switch label="Screen reader" store={watches} field="screenReader" />
       <Switch label="Screen unlocked" store={watches} field="focus" />
       <Choice label="Screen width" store={options} field="phoneWidth" options={WIDTHS} />
+      <Switch label="Double font size" store={watches} field="largeText" />
       <Switch label="Storage is full" store={storage} field="failing" />
       <Switch label="Refuses to dial directly" store={phone} field="refusesDialling" />
       <Switch label="Ignores answer and hang up" store={phone} field="ignoresControl" />

@@ -33,12 +33,13 @@ export function PhoneFrame({ children }: { children: ReactNode }) {
   const { options, speaker, watches } = useBench();
   const width = useStore(options, (state) => state.phoneWidth);
   const locked = useStore(watches, (state) => !state.focus);
+  const largeText = useStore(watches, (state) => state.largeText);
   const pulse = useStore(speaker, ({ transcript }) =>
     transcript.filter(({ kind }) => kind === 'vibrated').at(-1),
   );
 
   return (
-    <main className="phone" aria-label="Phone" data-width={width}>
+    <main className="phone" aria-label="Phone" data-width={width} data-large-text={largeText}>
       <div className="phone-screen" inert={locked}>
         {children}
       </div>

@@ -79,6 +79,15 @@
   max-height: 640px;
 }
 
+/* Android enlarges text, but not icons. */
+.phone[data-large-text='true'] [dir='auto']:not(input, [aria-hidden]) {
+  zoom: 2;
+}
+
+.phone[data-large-text='true'] input {
+  font-size: 40px;
+}
+
 .phone-screen {
   display: flex;
   flex: 1;

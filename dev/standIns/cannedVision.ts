@@ -63,7 +63,7 @@ export function cannedFace(person: number, box = AHEAD): FoundFace {
 
 function survey({ lines: given, script, cutOff, unreadable }: CannedView, pace: () => unknown) {
   const lines = given.map((line, row): TextLine => ({
-    box: [80, 60 + row * 40, 480, 30],
+    box: [72, 104 + row * 43, 480, 38],
     doubtful: false,
     unclearNumbers: [],
     ...(typeof line === 'string' ? { text: line } : line),

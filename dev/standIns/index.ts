@@ -44,6 +44,7 @@ export function createStandIns(clock: Clock, disk: Storage = createMemoryStorage
     pulse: speaker.pulse,
     watchOnline: watches.watch('online'),
     watchFocus: watches.watch('focus'),
+    watchLargeText: watches.watch('largeText'),
     newId: () => crypto.randomUUID(),
   };
 

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { Buffer } from 'node:buffer';
 import { test } from 'node:test';
 
 import { CRC_BYTES, encodeFrame, encodeJsonFrame, FRAME, HEADER_BYTES } from '@/glasses/frames';

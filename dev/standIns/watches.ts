@@ -7,6 +7,7 @@ interface Watched {
   /** The app is on screen. */
   focus: boolean;
   screenReader: boolean;
+  largeText: boolean;
 }
 
 export function createWatches() {
@@ -14,6 +15,7 @@ export function createWatches() {
     online: true,
     focus: true,
     screenReader: false,
+    largeText: false,
     readerMoves: 0,
   }));
 

@@ -28,6 +28,11 @@ export function useWords(): { t: Translate; show(phrase: Phrase): string } {
   return { t, show: (phrase) => render(phrase, t) };
 }
 
+/** With a large system font, ornaments give their room to the words. */
+export function useLargeText(): boolean {
+  return useLive('layout').largeText;
+}
+
 export function useRightToLeft(): boolean {
   return useLive('language').chosen === 'ur';
 }

@@ -25,6 +25,8 @@ export interface Ports {
   watchOnline: Watch<boolean>;
   /** True while the app is on screen. */
   watchFocus: Watch<boolean>;
+  /** True when the system's font is so large that words need the screen's whole width. */
+  watchLargeText: Watch<boolean>;
   /** A random UUID. */
   newId(): string;
 }

@@ -60,6 +60,7 @@ export function createStores(ports: Pick<Ports, 'storage' | 'clock' | 'newId'>) 
     })),
     /** What was last said. */
     caption: createStore(() => ({ sentences: [] as string[], voiceBroken: false })),
+    layout: createStore(() => ({ largeText: false })),
     system: createStore(() => ({
       online: false,
       focused: true,

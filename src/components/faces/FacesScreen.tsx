@@ -2,6 +2,7 @@ import { useLive, useMyna } from '../context';
 import { LastSaid } from '../modes/Caption';
 import { Viewfinder } from '../modes/Viewfinder';
 import { Button, ButtonRow } from '../primitives/Button';
+import { Grid } from '../primitives/Grid';
 import { Page } from '../primitives/Page';
 
 export function FacesScreen() {
@@ -12,10 +13,10 @@ export function FacesScreen() {
     <Page screen="faces">
       <Viewfinder />
       <LastSaid />
-      <ButtonRow>
+      <Grid columns={2}>
         <Button action={actions.enrol} shape="tile" />
         <Button action={actions.people} shape="tile" />
-      </ButtonRow>
+      </Grid>
       <ButtonRow>
         <Button action={paused ? actions.resumeLooking : actions.pauseLooking} look="filled" />
       </ButtonRow>

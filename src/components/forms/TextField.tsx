@@ -46,6 +46,7 @@ export function TextField({ id }: { id: keyof typeof KEYBOARDS }) {
         onSubmitEditing={forms.advance}
         style={[
           styles.input,
+          wantsKeyboard && styles.current,
           error && styles.invalid,
           { fontFamily: fontFor(scriptRuns(value)[0].script, id === 'name' ? 'plain' : 'mono') },
         ]}
@@ -65,13 +66,19 @@ const useStyles = paletteStyles((palette) => ({
   input: {
     minHeight: TARGET,
     paddingHorizontal: GAP.lg,
-    fontSize: TEXT_SIZES.title,
+    fontSize: TEXT_SIZES.body,
     color: palette.text,
     borderRadius: CORNER.lg,
     borderWidth: STROKE,
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
-  invalid: { borderColor: palette.warning },
+  current: {
+    borderColor: palette.accent,
+    outlineColor: palette.accent,
+    outlineStyle: 'solid',
+    outlineWidth: STROKE,
+  },
+  invalid: { borderColor: palette.warning, outlineColor: palette.warning },
   error: { flexDirection: 'row', gap: GAP.sm },
 }));

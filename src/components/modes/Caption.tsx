@@ -34,6 +34,7 @@ export function LastSaid() {
 const useStyles = paletteStyles((palette) => ({
   caption: {
     flexGrow: 1,
+    minHeight: 116,
     gap: GAP.xs,
     padding: GAP.lg,
     borderRadius: CORNER.lg,

@@ -1,5 +1,6 @@
 import { useLive, useMyna, useWords } from '../context';
-import { Button, ButtonRow } from '../primitives/Button';
+import { Button } from '../primitives/Button';
+import { Grid } from '../primitives/Grid';
 import { Caption, LastSaid } from './Caption';
 
 /** The current line and its controls. */
@@ -19,21 +20,24 @@ export function Reader() {
           lines={[lines[index].text]}
         />
       )}
-      <ButtonRow>
-        <Button action={actions.previousLine} shape="tile" disabled={idle} />
+      <Grid columns={3}>
+        <Button
+          action={actions.previousLine}
+          short={t('actions.previous')}
+          shape="tile"
+          disabled={idle}
+        />
         <Button
           action={status === 'playing' ? actions.pauseReading : actions.resumeReading}
           shape="tile"
           look="filled"
           disabled={idle}
         />
-        <Button action={actions.nextLine} shape="tile" disabled={idle} />
-      </ButtonRow>
-      <ButtonRow>
+        <Button action={actions.nextLine} short={t('actions.next')} shape="tile" disabled={idle} />
         <Button action={actions.slower} shape="tile" />
         <Button action={actions.repeatLine} shape="tile" disabled={idle} />
         <Button action={actions.faster} shape="tile" />
-      </ButtonRow>
+      </Grid>
     </>
   );
 }

@@ -16,6 +16,11 @@ function Found({ outline: { box, label }, picture }: { outline: Outline; picture
   const styles = useStyles();
   const { show } = useWords();
   const corner = { left: share(box[0], picture.width), top: share(box[1], picture.height) };
+  // Above the box where there is room, so that a name does not cover its face.
+  const tagPlace =
+    box[1] > picture.height / 6
+      ? { left: corner.left, bottom: share(picture.height - box[1], picture.height) }
+      : corner;
 
   return (
     <>
@@ -27,7 +32,7 @@ function Found({ outline: { box, label }, picture }: { outline: Outline; picture
         ]}
       />
       {label && (
-        <View style={[styles.tag, corner]}>
+        <View style={[styles.tag, tagPlace]}>
           <Words size="small" face="bold" ink="onFill">
             {show(label)}
           </Words>

@@ -6,7 +6,7 @@ import { CORNER, GAP, STROKE } from '@/theme/metrics';
 import type { Ink } from '@/theme/palettes';
 import { paletteStyles } from '@/theme/styles';
 
-import { useWords } from '../context';
+import { useLargeText, useWords } from '../context';
 import { Icon } from './Icon';
 import { Touch } from './Touch';
 import { Words } from './Words';
@@ -23,12 +23,15 @@ interface ButtonProps {
   look?: keyof typeof INKS;
   /** `tile` puts the icon over the label; `icon` leaves the label to the screen reader. */
   shape?: 'bar' | 'tile' | 'huge' | 'icon';
+  /** Shown in place of a label that is too long for its tile. */
+  short?: string;
   disabled?: boolean;
 }
 
-export function Button({ action, look = 'outlined', shape = 'bar', disabled }: ButtonProps) {
+export function Button({ action, look = 'outlined', shape = 'bar', short, disabled }: ButtonProps) {
   const styles = useStyles();
   const label = useWords().show(action.label);
+  const wordsOnly = useLargeText() && shape !== 'icon';
 
   return (
     <Touch
@@ -37,7 +40,9 @@ export function Button({ action, look = 'outlined', shape = 'bar', disabled }: B
       onPress={() => action.run('')}
       style={[styles.button, styles[look], styles[shape]]}
     >
-      <Icon name={action.icon} ink={INKS[look].icon} size={shape === 'huge' ? 44 : 28} />
+      {!wordsOnly && (
+        <Icon name={action.icon} ink={INKS[look].icon} size={shape === 'huge' ? 44 : 28} />
+      )}
       {shape !== 'icon' && (
         <Words
           face="bold"
@@ -45,7 +50,7 @@ export function Button({ action, look = 'outlined', shape = 'bar', disabled }: B
           ink={INKS[look].label}
           centred
         >
-          {label}
+          {short ?? label}
         </Words>
       )}
     </Touch>
@@ -70,13 +75,7 @@ const useStyles = paletteStyles((palette) => ({
     borderWidth: STROKE,
   },
   bar: { flexGrow: 1, paddingHorizontal: GAP.md },
-  tile: {
-    flexGrow: 1,
-    minWidth: '30%',
-    flexDirection: 'column',
-    gap: 0,
-    paddingHorizontal: GAP.xs,
-  },
+  tile: { flexGrow: 1, flexDirection: 'column', gap: 0, paddingHorizontal: GAP.xs },
   huge: { flexGrow: 1, minHeight: 120, gap: GAP.md },
   icon: {},
   outlined: { borderColor: palette.border, backgroundColor: palette.card },

@@ -6,7 +6,7 @@ import { CORNER } from '@/theme/metrics';
 import type { Ink } from '@/theme/palettes';
 import { paletteStyles, usePalette } from '@/theme/styles';
 
-import { useRightToLeft } from '../context';
+import { useLargeText, useRightToLeft } from '../context';
 
 interface IconProps {
   name: IconName;
@@ -32,6 +32,7 @@ export function Icon({ name, size = 28, ink = 'accent' }: IconProps) {
 /** An icon on a tinted tile, as at the start of a row. */
 export function IconTile({ size = 44, ...icon }: IconProps) {
   const styles = useStyles();
+  if (useLargeText()) return null;
   return (
     <View style={[styles.tile, { width: size, height: size }]}>
       <Icon {...icon} size={size * 0.58} />

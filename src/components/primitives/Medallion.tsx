@@ -5,6 +5,8 @@ import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { CORNER, GAP, STROKE } from '@/theme/metrics';
 import { paletteStyles, usePalette } from '@/theme/styles';
 
+import { useLargeText } from '../context';
+
 const GLOW = 152;
 const DISC = 92;
 
@@ -18,6 +20,7 @@ export function Medallion({ ink = 'accent', children }: MedallionProps) {
   const colour = usePalette()[ink];
   const styles = useStyles();
   const id = useId();
+  if (useLargeText()) return null;
 
   return (
     <View aria-hidden style={styles.glow}>

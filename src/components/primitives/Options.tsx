@@ -1,13 +1,9 @@
-import { View } from 'react-native';
-
-import { GAP } from '@/theme/metrics';
-import { paletteStyles } from '@/theme/styles';
-
+import { Grid } from './Grid';
 import { Row } from './Row';
 
 interface OptionsProps {
   label: string;
-  options: { id: string; title: string; label?: string; checked: boolean; onPress(): void }[];
+  options: { id: string; title: string; checked: boolean; onPress(): void }[];
   /** Any number may be chosen. */
   several?: boolean;
   /** Two to a line where they fit. */
@@ -15,19 +11,11 @@ interface OptionsProps {
 }
 
 export function Options({ label, options, several, paired }: OptionsProps) {
-  const styles = useStyles();
   return (
-    <View role={several ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
+    <Grid role={several ? 'group' : 'radiogroup'} aria-label={label} columns={paired ? 2 : 1}>
       {options.map(({ id, ...option }) => (
-        <View key={id} style={[styles.cell, { minWidth: paired ? '48%' : '100%' }]}>
-          <Row {...option} role={several ? 'checkbox' : 'radio'} />
-        </View>
+        <Row key={id} {...option} role={several ? 'checkbox' : 'radio'} />
       ))}
-    </View>
+    </Grid>
   );
 }
-
-const useStyles = paletteStyles(() => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.sm },
-  cell: { flexGrow: 1, maxWidth: '100%' },
-}));

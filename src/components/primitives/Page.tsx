@@ -7,7 +7,7 @@ import { type Screen, TABS } from '@/navigation/screens';
 import { GAP, TARGET } from '@/theme/metrics';
 import { paletteStyles } from '@/theme/styles';
 
-import { useLive, useMyna, useWords } from '../context';
+import { useLargeText, useLive, useMyna, useWords } from '../context';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Words } from './Words';
@@ -21,6 +21,7 @@ function Heading({ screen }: { screen: Screen }) {
   const { voiceBroken } = useLive('caption');
   const { t } = useWords();
   const title = useRef<Text>(null);
+  const large = useLargeText();
   const isTop = WITHOUT_BACK.includes(screen);
 
   useFocusEffect(
@@ -31,7 +32,7 @@ function Heading({ screen }: { screen: Screen }) {
 
   return (
     <>
-      <View style={styles.heading}>
+      <View style={[styles.heading, large && styles.wrapping]}>
         {!isTop && <Button action={actions.back} shape="icon" />}
         <Words ref={title} role="heading" size={isTop ? 'display' : 'title'} face="bold">
           {t(`screens.${screen}`)}
@@ -50,6 +51,7 @@ interface PageProps {
 /** A screen. Everything scrolls, heading included, so that large text always has room. */
 export function Page({ screen, children, footer }: PageProps & { footer?: ReactNode }) {
   const styles = useStyles();
+  const pinned = !useLargeText();
   return (
     <>
       <ScrollView
@@ -58,8 +60,9 @@ export function Page({ screen, children, footer }: PageProps & { footer?: ReactN
       >
         <Heading screen={screen} />
         {children}
+        {!pinned && footer}
       </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {pinned && footer && <View style={styles.footer}>{footer}</View>}
     </>
   );
 }
@@ -99,6 +102,7 @@ const useStyles = paletteStyles(() => ({
   gutter: { paddingHorizontal: GAP.lg, paddingVertical: GAP.md },
   stack: { flexGrow: 1, gap: GAP.md },
   heading: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: GAP.lg },
+  wrapping: { flexWrap: 'wrap' },
   item: { paddingTop: GAP.md },
   footer: { gap: GAP.md, paddingHorizontal: GAP.lg, paddingVertical: GAP.sm },
 }));

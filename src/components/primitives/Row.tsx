@@ -6,6 +6,7 @@ import type { IconName } from '@/theme/icons';
 import { CORNER, GAP, STROKE } from '@/theme/metrics';
 import { paletteStyles } from '@/theme/styles';
 
+import { useLargeText } from '../context';
 import { Icon, IconTile } from './Icon';
 import { Touch } from './Touch';
 import { Words } from './Words';
@@ -46,9 +47,10 @@ export function Row({
   children,
 }: RowProps) {
   const styles = useStyles();
+  const large = useLargeText();
 
   return (
-    <View style={styles.line}>
+    <View style={large ? styles.column : styles.line}>
       <Touch
         label={label ?? [title, subtitle].filter(Boolean).join(', ')}
         role={role}
@@ -67,7 +69,7 @@ export function Row({
             </Words>
           ) : null}
         </View>
-        {leads && <Icon name="chevron-forward" ink="quiet" size={24} />}
+        {leads && !large && <Icon name="chevron-forward" ink="quiet" size={24} />}
         {(role === 'radio' || role === 'checkbox') && (
           <Icon name={MARKS[role][checked ? 1 : 0]} ink={checked ? 'accent' : 'quiet'} />
         )}
@@ -84,6 +86,7 @@ export function Row({
 
 const useStyles = paletteStyles((palette) => ({
   line: { flexDirection: 'row', gap: GAP.sm },
+  column: { gap: GAP.sm },
   card: {
     flexGrow: 1,
     flexShrink: 1,

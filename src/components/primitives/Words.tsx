@@ -7,6 +7,11 @@ import { TEXT_SIZES, type TextSize } from '@/theme/metrics';
 import type { Ink } from '@/theme/palettes';
 import { usePalette } from '@/theme/styles';
 
+import { useLargeText } from '../context';
+
+/** Headings grow less than the rest, or a single word would not fit on a line. */
+const UNDER_LARGE_FONT = { display: 'title', title: 'body', body: 'body', small: 'small' } as const;
+
 interface WordsProps extends Pick<TextProps, 'role' | 'style'> {
   children: string;
   size?: TextSize;
@@ -33,7 +38,7 @@ export function Words({
 }: WordsProps) {
   const palette = usePalette();
   const [first, ...others] = scriptRuns(children);
-  const fontSize = TEXT_SIZES[size];
+  const fontSize = TEXT_SIZES[useLargeText() ? UNDER_LARGE_FONT[size] : size];
   const leading = (first.script ?? 'Latn') === 'Latn' ? 1.25 : 1.55;
 
   return (

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { CORNER, GAP } from '@/theme/metrics';
 import { paletteStyles } from '@/theme/styles';
 
-import { useLive, useMyna, useWords } from '../context';
+import { useLargeText, useLive, useMyna, useWords } from '../context';
 import { Button } from '../primitives/Button';
 import { Words } from '../primitives/Words';
 
@@ -12,9 +12,10 @@ export function RateStepper() {
   const { actions } = useMyna();
   const { speechRate } = useLive('settings');
   const { t } = useWords();
+  const large = useLargeText();
 
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, large && styles.column]}>
       <Button action={actions.slower} shape="icon" />
       <View accessible style={styles.value}>
         <Words face="bold" centred>
@@ -29,8 +30,10 @@ export function RateStepper() {
 
 const useStyles = paletteStyles((palette) => ({
   line: { flexDirection: 'row', gap: GAP.sm },
+  column: { flexDirection: 'column' },
   value: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     padding: GAP.md,
     borderRadius: CORNER.lg,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { CORNER, GAP, STROKE } from '@/theme/metrics';
 import { paletteStyles } from '@/theme/styles';
 
-import { useLive, useMyna, useWords } from '../context';
+import { useLargeText, useLive, useMyna, useWords } from '../context';
 import { Icon } from '../primitives/Icon';
 import { Touch } from '../primitives/Touch';
 import { Words } from '../primitives/Words';
@@ -14,6 +14,7 @@ export function Dock() {
   const { listen, actions } = useMyna();
   const { status, attentive } = useLive('hearing');
   const { t, show } = useWords();
+  const large = useLargeText();
   const deaf = status === 'denied' || status === 'unavailable' || status === 'lost';
   const ink = attentive ? 'onFill' : deaf ? 'warning' : 'accent';
 
@@ -25,8 +26,8 @@ export function Dock() {
         onPress={listen}
         style={[styles.pill, styles.listen, deaf && styles.deaf, attentive && styles.attentive]}
       >
-        <Icon name={deaf ? 'mic-off' : 'mic'} ink={ink} size={30} />
-        <Words size={deaf ? 'body' : 'title'} face="bold" ink={ink} centred>
+        {!large && <Icon name={deaf ? 'mic-off' : 'mic'} ink={ink} size={30} />}
+        <Words size={large ? 'small' : deaf ? 'body' : 'title'} face="bold" ink={ink} centred>
           {t(attentive ? 'voice.listening' : deaf ? 'voice.off' : 'actions.listen')}
         </Words>
       </Touch>

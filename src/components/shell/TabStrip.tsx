@@ -7,7 +7,7 @@ import type { IconName } from '@/theme/icons';
 import { CORNER, GAP, SLIDE_MS } from '@/theme/metrics';
 import { paletteStyles } from '@/theme/styles';
 
-import { useMyna, useWords } from '../context';
+import { useLargeText, useMyna, useWords } from '../context';
 import { Icon } from '../primitives/Icon';
 import { Touch } from '../primitives/Touch';
 import { Words } from '../primitives/Words';
@@ -30,6 +30,7 @@ export function TabStrip({ active }: { active: Tab }) {
   const styles = useStyles();
   const { actions } = useMyna();
   const { show } = useWords();
+  const large = useLargeText();
   const [places, setPlaces] = useState<Partial<Record<Tab, LayoutRectangle>>>({});
   const activePlace = places[active];
 
@@ -48,9 +49,11 @@ export function TabStrip({ active }: { active: Tab }) {
             onLayout={({ nativeEvent: { layout } }) =>
               setPlaces((known) => ({ ...known, [tab]: layout }))
             }
-            style={styles.tab}
+            style={[styles.tab, large && styles.half]}
           >
-            <Icon name={tab === active ? icon : (`${icon}-outline` as IconName)} ink={ink} />
+            {!large && (
+              <Icon name={tab === active ? icon : (`${icon}-outline` as IconName)} ink={ink} />
+            )}
             <Words size="small" face="bold" ink={ink} centred>
               {show(label)}
             </Words>
@@ -81,6 +84,7 @@ const useStyles = paletteStyles((palette) => ({
     paddingBottom: GAP.xs,
     borderRadius: CORNER.md,
   },
+  half: { minWidth: '40%' },
   marker: {
     position: 'absolute',
     top: 0,

@@ -1,6 +1,6 @@
 import type { Clock } from '@/ports/clock';
 
-export const browserClock: Clock = {
+export const realClock: Clock = {
   now: () => performance.now(),
   date: () => new Date(),
   after(ms, run) {
