@@ -2,25 +2,19 @@ import { z } from 'zod';
 
 import type { RemoteRequest, RemoteVision } from '@/ports/vision';
 
-const REPLY_LIMIT = 64 * 1024;
-const replySchema = z.object({ text: z.string().trim().min(1) });
+import { readJson } from './readJson';
 
-/** Stops at the limit, so that a huge reply is never held in memory. */
-async function readReply({ body }: Response): Promise<string> {
-  const reader = body?.getReader();
-  const decoder = new TextDecoder();
-  let text = '';
-  let size = 0;
-  for (let chunk = await reader?.read(); chunk?.value; chunk = await reader?.read()) {
-    size += chunk.value.length;
-    if (size > REPLY_LIMIT) {
-      await reader?.cancel();
-      throw new Error('The reply is larger than 64 KiB');
-    }
-    text += decoder.decode(chunk.value, { stream: true });
-  }
-  return text;
-}
+/** Some speech engines obey markup. Its brackets go and its words stay. */
+const TAG = /<([a-z/?!][^<>]*)>/gi;
+
+const replySchema = z.object({
+  text: z
+    .string()
+    .overwrite((text) => text.replace(TAG, ' $1 '))
+    .trim()
+    // Signs alone would be spoken as silence.
+    .regex(/[\p{L}\p{N}]/u),
+});
 
 export function createRemoteVision({ address, language, signal }: RemoteRequest): RemoteVision {
   async function post(route: string, jpeg: Uint8Array): Promise<string> {
@@ -33,12 +27,11 @@ export function createRemoteVision({ address, language, signal }: RemoteRequest)
       redirect: 'error',
       signal,
     });
-    if (!response.ok) throw new Error(`The server answered ${response.status}`);
-    return replySchema.parse(JSON.parse(await readReply(response))).text;
+    return replySchema.parse(await readJson(response)).text;
   }
 
   return {
     describe: (jpeg) => post(`describe?language=${language}`, jpeg),
-    recognise: (jpeg, script) => post(`recognise?script=${script}`, jpeg),
+    recognise: (jpeg, script) => post(`recognise?script=${script}&language=${language}`, jpeg),
   };
 }
