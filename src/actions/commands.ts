@@ -1,8 +1,8 @@
 import type { Core } from '@/flows/core';
 import { render, type Translate } from '@/i18n';
 import { OUTSIDE_FORMS } from '@/navigation/screens';
-import { wordsOf } from '@/voice/echo';
 import type { Command } from '@/voice/intents';
+import { sameWordsAs } from '@/voice/sameWords';
 import { understand } from '@/voice/understand';
 
 import type { Action } from './action';
@@ -15,13 +15,13 @@ export function createCommands(core: Core, all: () => Action[]) {
   const isOffered = (action: Action) => navigation.isOn(action.on) && action.when?.() !== false;
 
   function byLabel(heard: string): Action | undefined {
-    const words = wordsOf(heard).join(' ');
+    const wasSaid = sameWordsAs(heard);
     const translators = [...new Set([stores.language.getState().chosen, 'en'])].map(
       (code) => i18n.getFixedT(code) as Translate,
     );
     return all()
       .filter(isOffered)
-      .find(({ label }) => translators.some((t) => wordsOf(render(label, t)).join(' ') === words));
+      .find(({ label }) => translators.some((t) => wasSaid(render(label, t))));
   }
 
   function byMeaning({ intent, arg }: Command): Action | undefined {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
-import { wordsOf } from '@/voice/echo';
+import { wordsOf } from '@/voice/grammar/text';
 import { matchName } from '@/voice/matchName';
 import { understand } from '@/voice/understand';
 

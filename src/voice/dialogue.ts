@@ -3,6 +3,7 @@ import type { Basics } from '@/speech';
 
 import type { Intent } from './intents';
 import type { Listener } from './listener';
+import { sameWordsAs } from './sameWords';
 import { understand } from './understand';
 
 const ATTEMPTS = 3;
@@ -32,10 +33,13 @@ export type Dialogue = ReturnType<typeof createDialogue>;
 
 /** Every spoken question: ask, listen, read back, confirm. */
 export function createDialogue({ ports, stores, speech, t }: Basics, listener: Listener) {
-  const intentOf = ([likeliest]: string[]) =>
-    understand(likeliest, stores.language.getState().chosen, 'confirm').intent;
-
   let open = 0;
+
+  function intentOf([likeliest]: string[]): Intent {
+    const yesButton = stores.question.getState().open?.yes;
+    if (yesButton && sameWordsAs(likeliest)(render(yesButton, t))) return 'yes';
+    return understand(likeliest, stores.language.getState().chosen, 'confirm').intent;
+  }
 
   /** Listens for one answer, dealing with "help" and "repeat" on the way. */
   async function hear(

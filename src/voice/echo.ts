@@ -1,5 +1,6 @@
 import type { Language } from '@/i18n/languages';
 
+import { wordsOf } from './grammar/text';
 import type { HearingState, Intent } from './intents';
 import { understand } from './understand';
 
@@ -7,10 +8,6 @@ import { understand } from './understand';
 export const ECHO_MS = 400;
 
 const MAY_INTERRUPT: Intent[] = ['stop', 'pause', 'cancel', 'answer', 'reject', 'hang_up'];
-
-export function wordsOf(text: string): string[] {
-  return text.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-}
 
 /** Of what was heard while the app talked, only an interruption that the app did not say itself. */
 export function withoutEcho(
