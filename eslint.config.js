@@ -1,6 +1,8 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const accessibility = require('eslint-plugin-jsx-a11y');
+const importSort = require('eslint-plugin-simple-import-sort');
+const globals = require('globals');
 
 /** Each folder of src/ may import only those after it. */
 const LAYERS = [
@@ -38,24 +40,21 @@ module.exports = defineConfig([
   expo,
   {
     files: TESTS,
-    languageOptions: expo.find((config) => config.languageOptions?.parser).languageOptions,
+    languageOptions: {
+      ...expo.find((config) => config.languageOptions?.parser).languageOptions,
+      globals: globals.node,
+    },
   },
   {
     files: ['**/*.tsx'],
     extends: [accessibility.flatConfigs.strict],
+    // A log that scrolls must be reachable by keyboard.
+    rules: { 'jsx-a11y/no-noninteractive-tabindex': ['error', { roles: ['log'] }] },
   },
   {
     settings: { 'import/resolver': { typescript: true } },
-    rules: {
-      'import/order': [
-        'error',
-        {
-          'newlines-between': 'always',
-          alphabetize: { order: 'asc', caseInsensitive: true },
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-        },
-      ],
-    },
+    plugins: { 'simple-import-sort': importSort },
+    rules: { 'simple-import-sort/imports': 'error' },
   },
   {
     files: PHONE_CODE,

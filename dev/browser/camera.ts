@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 import { createStore } from 'zustand/vanilla';
 
-import { SAMPLES, type SampleName } from '../scenes/samples';
+import { type SampleName, SAMPLES } from '../scenes/samples';
 import type { StandIns } from '../standIns';
 import type { CannedView } from '../standIns/cannedVision';
 import { FRAME_SIZE, toGlassesJpeg } from './pictures';

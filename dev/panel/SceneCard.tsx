@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { sampleAddress } from '../browser/camera';
-import { SAMPLES, type SampleName } from '../scenes/samples';
+import { type SampleName, SAMPLES } from '../scenes/samples';
 import { useBench } from './benchContext';
 import { Card, Icon, Problem, Segments, Switch } from './controls';
 

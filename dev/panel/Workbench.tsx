@@ -37,7 +37,12 @@ export function Workbench({ bench, children }: { bench: RunningBench; children: 
 
   return (
     <BenchContext value={bench}>
-      <div className="workbench" onDragOver={(event) => event.preventDefault()} onDrop={takeDrop}>
+      <div
+        className="workbench"
+        role="presentation"
+        onDragOver={(event) => event.preventDefault()}
+        onDrop={takeDrop}
+      >
         <PhoneFrame>{children}</PhoneFrame>
         <aside className="panel" aria-label="Glasses panel" lang="en">
           <div className="column">

@@ -1,9 +1,9 @@
 import type { Translate } from '@/i18n';
+import { FORM_SCREENS } from '@/navigation/screens';
 import type { DeviceLink } from '@/stores/link';
 import { settingsSchema } from '@/stores/records';
 
 import type { FlowParts } from './parts';
-import { FORM_SCREENS } from '@/navigation/screens';
 
 export const LOW_BATTERY = 20;
 const LOW_BATTERY_LEVELS = [5, 10, LOW_BATTERY];

@@ -8,6 +8,7 @@ import hiMessages from './hi/messages.json';
 import hiThings from './hi/things.json';
 import knMessages from './kn/messages.json';
 import knThings from './kn/things.json';
+import type { Language } from './languages';
 import mlMessages from './ml/messages.json';
 import mlThings from './ml/things.json';
 import mrMessages from './mr/messages.json';
@@ -22,7 +23,6 @@ import teMessages from './te/messages.json';
 import teThings from './te/things.json';
 import urMessages from './ur/messages.json';
 import urThings from './ur/things.json';
-import type { Language } from './languages';
 
 export const CATALOGUES: Record<Language, { messages: object; things: object }> = {
   en: { messages: enMessages, things: enThings },
