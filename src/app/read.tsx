@@ -1,1 +1,5 @@
-export { ReadScreen as default } from '@/components/modes/ReadScreen';
+import { ReaderPage } from '@/components/modes/ReaderPage';
+
+export default function ReadRoute() {
+  return <ReaderPage screen="read" />;
+}

@@ -7,8 +7,7 @@ const FORMATS = {
   moment: { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' },
 } as const;
 
-/** A line may break between the day and the time, but inside neither. */
 export function useDateFormat(format: keyof typeof FORMATS): (iso: string) => string {
   const formatter = new Intl.DateTimeFormat(localeOf(useLive('language').chosen), FORMATS[format]);
-  return (iso) => formatter.format(new Date(iso)).replace(/(?<!,) /g, '\u00a0');
+  return (iso) => formatter.format(new Date(iso)).replace(/ (?=[ap]m$)/i, '\u00a0');
 }

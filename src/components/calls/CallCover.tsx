@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '@/calls/phoneNumber';
 import { GAP } from '@/theme/metrics';
@@ -26,22 +26,23 @@ export function CallCover() {
   const shownNumber = number ? [formatNumber(number)] : [];
 
   return (
-    <ScrollView
+    <View
       role="alertdialog"
       aria-label={t(stage.status)}
       style={[StyleSheet.absoluteFill, styles.cover]}
-      contentContainerStyle={styles.content}
     >
-      <Statement
-        icon="call"
-        size="display"
-        title={name ?? shownNumber[0] ?? t('calls.unknown')}
-        details={[
-          t(stage.status),
-          ...(name ? shownNumber : []),
-          ...(status === 'lost' ? [t('calls.microphoneLost')] : []),
-        ]}
-      />
+      <ScrollView focusable contentContainerStyle={styles.caller}>
+        <Statement
+          icon="call"
+          size="display"
+          title={name ?? shownNumber[0] ?? t('calls.unknown')}
+          details={[
+            t(stage.status),
+            ...(name ? shownNumber : []),
+            ...(status === 'lost' ? [t('calls.microphoneLost')] : []),
+          ]}
+        />
+      </ScrollView>
       {call.phase === 'ringing' && (
         <ButtonRow>
           <Button action={actions.answer} look="filled" shape="huge" />
@@ -50,11 +51,11 @@ export function CallCover() {
       <ButtonRow>
         <Button action={actions[stage.ending]} look="danger" shape="huge" />
       </ButtonRow>
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
-  cover: { backgroundColor: palette.ground },
-  content: { flexGrow: 1, gap: GAP.lg, padding: GAP.lg },
+  cover: { gap: GAP.lg, padding: GAP.lg, backgroundColor: palette.ground },
+  caller: { flexGrow: 1 },
 }));

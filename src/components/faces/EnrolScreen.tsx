@@ -1,7 +1,7 @@
 import { useLive, useMyna, useWords } from '../context';
 import { LastSaid } from '../modes/Caption';
 import { Viewfinder } from '../modes/Viewfinder';
-import { Button, ButtonRow } from '../primitives/Button';
+import { Button } from '../primitives/Button';
 import { Page } from '../primitives/Page';
 import { StepDots } from '../primitives/StepDots';
 import { Words } from '../primitives/Words';
@@ -12,7 +12,7 @@ export function EnrolScreen() {
   const { t } = useWords();
 
   return (
-    <Page screen="enrol">
+    <Page screen="enrol" footer={<Button action={actions.cancel} />}>
       <Viewfinder />
       {enrolled && (
         <StepDots
@@ -25,9 +25,6 @@ export function EnrolScreen() {
       <Words size="small" ink="quiet" centred>
         {t('enrol.private')}
       </Words>
-      <ButtonRow>
-        <Button action={actions.cancel} />
-      </ButtonRow>
     </Page>
   );
 }

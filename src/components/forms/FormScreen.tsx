@@ -16,14 +16,8 @@ export function FormScreen({ screen }: { screen: keyof typeof NOTES }) {
   const { fields, recordId } = useLive('draft');
   const { t } = useWords();
 
-  const footer = (
-    <ButtonRow>
-      <Button action={actions.save} look="filled" />
-    </ButtonRow>
-  );
-
   return (
-    <Page screen={screen} footer={footer}>
+    <Page screen={screen} footer={<Button action={actions.save} look="filled" />}>
       <Words ink="quiet">{t(NOTES[screen])}</Words>
       {fields.map((id) => id !== 'language' && <TextField key={id} id={id} />)}
       {recordId && (

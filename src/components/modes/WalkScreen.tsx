@@ -1,5 +1,5 @@
 import { useLive, useMyna, useWords } from '../context';
-import { Button, ButtonRow } from '../primitives/Button';
+import { Button } from '../primitives/Button';
 import { Page } from '../primitives/Page';
 import { Statement } from '../primitives/Statement';
 import { LastSaid } from './Caption';
@@ -36,12 +36,9 @@ function WalkState() {
 export function WalkScreen() {
   const { actions } = useMyna();
   return (
-    <Page screen="walk">
+    <Page screen="walk" footer={<Button action={actions.stop} look="filled" shape="huge" />}>
       <WalkState />
       <LastSaid />
-      <ButtonRow>
-        <Button action={actions.stop} look="filled" shape="huge" />
-      </ButtonRow>
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
 import { ScrollView, type Text, View } from 'react-native';
 
-import { type Screen, TABS } from '@/navigation/screens';
+import { FORM_SCREENS, type Screen, TABS } from '@/navigation/screens';
 import { GAP, TARGET } from '@/theme/metrics';
 import { paletteStyles } from '@/theme/styles';
 
@@ -51,7 +51,8 @@ interface PageProps {
 /** A screen. Everything scrolls, heading included, so that large text always has room. */
 export function Page({ screen, children, footer }: PageProps & { footer?: ReactNode }) {
   const styles = useStyles();
-  const pinned = !useLargeText();
+  // Under a large font, the keyboard and a pinned footer would leave no room for the field.
+  const pinned = !(useLargeText() && FORM_SCREENS.includes(screen));
   return (
     <>
       <ScrollView

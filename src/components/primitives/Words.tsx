@@ -2,6 +2,7 @@ import type { Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { scriptRuns } from '@/i18n/scripts';
+import type { Script } from '@/ports/vision';
 import { type Face, fontFor } from '@/theme/fonts';
 import { TEXT_SIZES, type TextSize } from '@/theme/metrics';
 import type { Ink } from '@/theme/palettes';
@@ -9,8 +10,10 @@ import { usePalette } from '@/theme/styles';
 
 import { useLargeText } from '../context';
 
-/** Headings grow less than the rest, or a single word would not fit on a line. */
-const UNDER_LARGE_FONT = { display: 'title', title: 'body', body: 'body', small: 'small' } as const;
+/** Under a large font, headings and the widest scripts grow less, or a word would not fit a line. */
+function tempered(fontSize: number, script: Script | null): number {
+  return Math.min(fontSize, 22) * (script === 'Taml' || script === 'Mlym' ? 0.8 : 1);
+}
 
 interface WordsProps extends Pick<TextProps, 'role' | 'style'> {
   children: string;
@@ -38,7 +41,7 @@ export function Words({
 }: WordsProps) {
   const palette = usePalette();
   const [first, ...others] = scriptRuns(children);
-  const fontSize = TEXT_SIZES[useLargeText() ? UNDER_LARGE_FONT[size] : size];
+  const fontSize = useLargeText() ? tempered(TEXT_SIZES[size], first.script) : TEXT_SIZES[size];
   const leading = (first.script ?? 'Latn') === 'Latn' ? 1.25 : 1.55;
 
   return (

@@ -16,6 +16,7 @@ export function Dock() {
   const { t, show } = useWords();
   const large = useLargeText();
   const deaf = status === 'denied' || status === 'unavailable' || status === 'lost';
+  const caption = attentive ? 'voice.listening' : deaf ? 'voice.off' : 'actions.listen';
   const ink = attentive ? 'onFill' : deaf ? 'warning' : 'accent';
 
   return (
@@ -26,9 +27,9 @@ export function Dock() {
         onPress={listen}
         style={[styles.pill, styles.listen, deaf && styles.deaf, attentive && styles.attentive]}
       >
-        {!large && <Icon name={deaf ? 'mic-off' : 'mic'} ink={ink} size={30} />}
+        <Icon name={deaf ? 'mic-off' : 'mic'} ink={ink} size={30} />
         <Words size={large ? 'small' : deaf ? 'body' : 'title'} face="bold" ink={ink} centred>
-          {t(attentive ? 'voice.listening' : deaf ? 'voice.off' : 'actions.listen')}
+          {t(large ? 'actions.listen' : caption)}
         </Words>
       </Touch>
       <Touch

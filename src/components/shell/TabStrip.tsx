@@ -49,14 +49,19 @@ export function TabStrip({ active }: { active: Tab }) {
             onLayout={({ nativeEvent: { layout } }) =>
               setPlaces((known) => ({ ...known, [tab]: layout }))
             }
-            style={[styles.tab, large && styles.half]}
+            style={styles.tab}
           >
+            <Icon
+              name={tab === active ? icon : (`${icon}-outline` as IconName)}
+              ink={ink}
+              size={large ? 44 : 28}
+            />
+            {/* Four large labels would fill half the screen, and the heading names the tab. */}
             {!large && (
-              <Icon name={tab === active ? icon : (`${icon}-outline` as IconName)} ink={ink} />
+              <Words size="small" face="bold" ink={ink} centred>
+                {show(label)}
+              </Words>
             )}
-            <Words size="small" face="bold" ink={ink} centred>
-              {show(label)}
-            </Words>
           </Touch>
         );
       })}
@@ -84,7 +89,6 @@ const useStyles = paletteStyles((palette) => ({
     paddingBottom: GAP.xs,
     borderRadius: CORNER.md,
   },
-  half: { minWidth: '40%' },
   marker: {
     position: 'absolute',
     top: 0,
