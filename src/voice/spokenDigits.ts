@@ -9,7 +9,21 @@ export { asciiDigits } from './grammar/text';
 /** "My mobile number is", "है". */
 const AROUND_A_NUMBER = pattern(
   [],
-  ['my', 'their', 'this', 'phone', 'contact', 'number', 'is', 'new', 'yes', 'next'],
+  [
+    'my',
+    'their',
+    'this',
+    'phone',
+    'contact',
+    'number',
+    'is',
+    'new',
+    'yes',
+    'okay',
+    'next',
+    'save',
+    'do',
+  ],
 );
 
 /** Every digit of a spoken number or of a piece of one, or null if anything else was said. */

@@ -1,9 +1,8 @@
 import type { Language } from '@/i18n/languages';
 
-import { mixedWith } from './grammar/lexicon';
 import { memo } from './grammar/memo';
 import { expand, spellingKey, tidy } from './grammar/text';
-import { VOCABULARIES } from './grammar/vocabularies';
+import { mixedWith, VOCABULARIES } from './grammar/vocabularies';
 
 const LONGEST_PHRASE = 5;
 

@@ -24,7 +24,7 @@ import {
 import { lexiconOf } from './grammar/lexicon';
 import { namedCommand, UNNAMED } from './grammar/namedCommands';
 import { applyRules, type Rule } from './grammar/rule';
-import { MODES, RECORDS, SCREENS, SEEING, SETTINGS } from './grammar/screenRules';
+import { MODES, MODES_BY_NAME, RECORDS, SCREENS, SEEING, SETTINGS } from './grammar/screenRules';
 import { readSentence } from './grammar/sentence';
 import type { Command, HearingState } from './intents';
 import { spokenDigits } from './spokenDigits';
@@ -35,10 +35,10 @@ const ANY_TIME = [HELP, PAUSE, STOP, STATUS];
 const RULES: Record<HearingState, Rule[]> = {
   idle: [
     [IDIOM, ...ANY_TIME, REPEAT, RESUME, BACK, TRY_AGAIN, UNDO, KEYBOARD, SAVE, SKIP, CANCEL],
-    [...LINES, ...PACE, ...MODES, ...SEEING, ...SCREENS, ...RECORDS, ...SETTINGS, ...UNNAMED],
+    [...LINES, ...PACE, ...SEEING, ...MODES, ...SCREENS, ...RECORDS, ...SETTINGS, ...UNNAMED],
   ].flat(),
-  ringing: [IDIOM, ...RINGING, ...ANY_TIME, ...MODES],
-  in_call: [IDIOM, HANG_UP, ...ANY_TIME, ...MODES],
+  ringing: [IDIOM, ...RINGING, ...ANY_TIME, ...MODES_BY_NAME],
+  in_call: [IDIOM, HANG_UP, ...ANY_TIME, ...MODES_BY_NAME],
   confirm: [IDIOM, CANCEL, REPEAT, ...ANSWERS, HELP, KEYBOARD, BACK, SKIP],
   number: [IDIOM, CANCEL, REPEAT, HELP, KEYBOARD, BACK, UNDO],
 };

@@ -2,7 +2,7 @@ import type { DictationWords } from '../vocabulary';
 
 export const dictation: DictationWords = {
   numbers: `zero|nought|ज़ीरो|झिरो, one|वन, two|टू, three|थ्री, four|फोर, five|फाइव|फाईव्ह, six|सिक्स,
-    seven|सेवन|सेवेन, eight|एट|ऐट|एइट, nine|नाइन, ten|टेन, eleven|इलेवन, twelve|ट्वेल्व, thirteen|थर्टीन,
+    seven|सेवन|सेवेन|सेव्हन, eight|एट|ऐट|एइट, nine|नाइन, ten|टेन, eleven|इलेवन, twelve|ट्वेल्व, thirteen|थर्टीन,
     fourteen|फोर्टीन, fifteen|फिफ्टीन, sixteen|सिक्सटीन, seventeen|सेवनटीन, eighteen|एटीन,
     nineteen|नाइनटीन`,
   tens: `twenty|ट्वेंटी, thirty|थर्टी, forty|fourty|फोर्टी, fifty|फिफ्टी, sixty|सिक्सटी,
@@ -20,6 +20,7 @@ export const dictation: DictationWords = {
     4: 'for',
     8: 'ate',
   },
+  reportForms: 'mila',
   honorifics: {
     respect: 'ji, jee, sir, sahab, saab, sahib, saheb, garu',
     doctor: 'dr, doctor, doc, daktar',

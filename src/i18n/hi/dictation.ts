@@ -19,6 +19,8 @@ export const dictation: DictationWords = {
     hu, naam hai`,
   dativeEndings: 'को',
   otherEndings: 'जी',
+  requestEndings: '(िए|िये|िएगा|ियेगा|ें|ना|ियो)>ो, (इए|इये|इएगा|इयेगा|एं|यें|ना|इयो)>ओ, (iye|iyega|iyo)>o',
+  reportForms: 'मिला',
   honorifics: {
     respect: 'जी, साहब, साहिब, सर',
     doctor: 'डॉक्टर, डाक्टर, डॉ, डा',

@@ -1,23 +1,37 @@
 import type { Kind } from './lexicon';
+import { pattern } from './pattern';
 import { rule, way } from './rule';
 
 export const ASKING: Kind[] = ['what', 'is', 'say', 'my', 'to'];
 export const GOING: Kind[] = ['start', 'open', 'go', 'on', 'change', 'to', 'mode', 'screen'];
 const SPEAKING: Kind[] = ['say', 'read'];
-const PACING: Kind[] = [...SPEAKING, 'speed', 'speech', 'to'];
+const PACING: Kind[] = [...SPEAKING, 'speed', 'speech', 'to', 'want', 'change'];
 // prettier-ignore
 const ACTIVITIES: Kind[] = [
   ...SPEAKING, 'speaking', 'speech', 'mode', 'walk', 'things', 'face', 'detect', 'find', 'count',
   'money', 'obstacle', 'describe', 'dative',
 ];
 
-export const IDIOM = rule({ intent: 'none' }, way(['idiom']));
+export const IDIOM = rule({ intent: 'none' }, way(['idiom'], 'all', 'name', 'number'));
 
 export const HELP = rule(
   { intent: 'help' },
-  way(['help'], 'say', 'open', 'my', 'list', 'screen'),
-  way(['help', 'this'], 'to', 'screen'),
-  way(['commands'], ASKING, 'help', 'open', 'list', 'all', 'speech', 'read'),
+  way(['help'], 'say', 'open', 'my', 'list', 'screen', 'pronoun', 'want'),
+  way(['help', ['this', 'front']], 'to', 'screen', 'say', 'pronoun', 'want'),
+  way(
+    ['commands'],
+    ASKING,
+    'help',
+    'open',
+    'list',
+    'all',
+    'speech',
+    'read',
+    'again',
+    'screen',
+    'front',
+    'want',
+  ),
 );
 
 export const STATUS = rule(
@@ -50,14 +64,14 @@ export const PAUSE = rule(
 
 export const RESUME = rule(
   { intent: 'resume' },
-  way(['resume'], ACTIVITIES, 'again', 'ahead'),
+  way(['resume'], ACTIVITIES, 'again', 'ahead', 'front', 'to'),
   way(['again', ['start', 'on']], SPEAKING),
   way(['ahead', SPEAKING]),
 );
 
 export const REPEAT = rule(
   { intent: 'repeat' },
-  way([['repeat', 'again']], SPEAKING, 'line', 'last', 'one', 'dative'),
+  way([['repeat', 'again']], SPEAKING, 'line', 'last', 'one', 'dative', 'pronoun'),
 );
 
 export const BACK = rule(
@@ -69,7 +83,7 @@ export const BACK = rule(
 export const LINES = [
   rule(
     { intent: 'next_line' },
-    way(['next'], SPEAKING, 'line', 'go', 'to', 'one'),
+    way(['next'], SPEAKING, 'line', 'go', 'to', 'one', 'resume'),
     way(['next', 'line', 'what'], 'is'),
     way(['skip', 'ahead']),
     way([['ahead', 'skip'], 'line'], SPEAKING, 'next', 'go', 'to', 'one'),
@@ -77,6 +91,7 @@ export const LINES = [
   rule(
     { intent: 'previous_line' },
     way(['previous'], SPEAKING, 'line', 'go', 'to', 'one', 'back', 'again', 'repeat'),
+    way(['previous', 'line', 'what'], 'is'),
     way([['back', 'above', 'last'], 'line'], SPEAKING, 'go', 'to', 'one'),
   ),
 ];
@@ -130,31 +145,38 @@ const READ_BACK: Kind[] = ['is', 'my', 'name', 'number', 'all'];
 export const ANSWERS = [
   rule(
     { intent: 'no' },
-    way([['no', 'wrong']], READ_BACK, 'change', 'again', 'try'),
+    way([['no', 'wrong']], READ_BACK, 'change', 'again', 'try', 'cancel', 'say', 'pause'),
     way(['not', 'correct'], READ_BACK, 'no'),
-    way(['no', 'not'], READ_BACK, CONFIRMED),
+    way(['no', 'not'], READ_BACK, CONFIRMED, 'one', 'wrong'),
+    way(['not', 'my', ['name', 'number']], 'is', 'no'),
   ),
   rule(
     { intent: 'yes' },
     way([['yes', 'okay']], 'is'),
     way(['correct'], READ_BACK, 'yes', 'okay'),
-    way(['yes'], CONFIRMED, READ_BACK, 'correct', 'okay', 'resume'),
+    way(['yes'], CONFIRMED, READ_BACK, 'correct', 'okay', 'resume', 'one', 'dial'),
   ),
 ];
 
 const THE_CALL: Kind[] = ['call', 'phone'];
 const ENDING_A_CALL = [
-  way(['hangUp'], THE_CALL, 'dative', 'line'),
-  way([['end', 'off', 'stop', 'cancel', 'putDown', 'reject'], THE_CALL], 'dative'),
+  way(['hangUp'], THE_CALL, 'dative', 'line', 'excuse'),
+  way([['end', 'off', 'stop', 'cancel', 'putDown', 'reject'], THE_CALL], 'dative', 'excuse'),
 ];
 
 export const RINGING = [
   rule(
     { intent: 'answer' },
-    way(['answer'], THE_CALL, 'yes', 'dative', 'take'),
-    way([['take', 'connect'], THE_CALL], 'yes'),
+    way(['answer'], THE_CALL, 'yes', 'okay', 'dative', 'take'),
+    way([['lift', 'take', 'connect'], THE_CALL], 'yes', 'okay', 'dative'),
+    // Not with "this", which could be any thing to pick up.
+    pattern(['lift'], ['do', 'yes', 'okay']),
   ),
-  rule({ intent: 'reject' }, way([['reject', 'cancel']], THE_CALL, 'dative'), ...ENDING_A_CALL),
+  rule(
+    { intent: 'reject' },
+    way([['reject', 'cancel']], THE_CALL, 'dative', 'excuse'),
+    ...ENDING_A_CALL,
+  ),
 ];
 
 export const HANG_UP = rule({ intent: 'hang_up' }, way(['end']), ...ENDING_A_CALL);

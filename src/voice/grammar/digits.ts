@@ -3,11 +3,15 @@ import type { Sentence, Span } from './sentence';
 
 const REPEATS: Partial<Record<Kind, number>> = { double: 2, triple: 3 };
 const ZEROS: Partial<Record<Kind, number>> = { hundred: 2, thousand: 3 };
+/** The number before these is a count: "four times nine", "three zeros". */
+const COUNTED: Kind[] = ['times', 'zeros'];
 const NUMERIC: Kind[] = [
   'digits',
   'misheardDigit',
   'double',
   'triple',
+  'times',
+  'zeros',
   'hundred',
   'thousand',
   'plus',
@@ -41,15 +45,18 @@ export function digitsIn(sentence: Sentence, start: number, end: number): string
   /** Trailing zeros that the next number fills, as in "one hundred twelve". */
   let room = 0;
   for (const [i, { kind, value = '' }] of parts.entries()) {
-    const repeats = REPEATS[kind];
+    const next = parts[i + 1]?.kind;
+    if (COUNTED.includes(kind) && times === 1) return null;
+    if (kind === 'times') continue;
+    const repeats = COUNTED.includes(next) && value.length === 1 ? Number(value) : REPEATS[kind];
     if (repeats) {
       if (times > 1) return null;
       times = repeats;
       continue;
     }
     if (ZEROS[kind] && parts[i - 1]?.value) continue;
-    const zeros = ZEROS[kind] ?? ZEROS[parts[i + 1]?.kind] ?? 0;
-    const said = (value || '1') + '0'.repeat(zeros);
+    const zeros = ZEROS[kind] ?? ZEROS[next] ?? 0;
+    const said = kind === 'zeros' ? '0' : (value || '1') + '0'.repeat(zeros);
     const fills = times === 1 && said.length <= room && said[0] !== '0';
     digits = (fills ? digits.slice(0, -said.length) : digits) + said[0].repeat(times - 1) + said;
     times = 1;

@@ -5,7 +5,7 @@ import type { Script } from '@/ports/vision';
 import { memo } from './memo';
 import { hindiKey, loanKey } from './romanise';
 import { expand, scriptOf, spellingKey } from './text';
-import { VOCABULARIES } from './vocabularies';
+import { mixedWith, VOCABULARIES } from './vocabularies';
 
 /** A concept, or a kind of word that carries a value. */
 export type Kind = Concept | 'thing' | 'tongue' | 'digits' | 'misheardDigit';
@@ -105,11 +105,6 @@ const borrowedInto = memo((script: Script) =>
     ? tabulate('hi', hindiKey, 'Deva')
     : tabulate('en', (word) => loanKey(word, script), 'Deva'),
 );
-
-/** The languages that a wearer of `language` may mix. */
-export function mixedWith(language: Language): Language[] {
-  return [...new Set<Language>([language, 'en', 'hi'])];
-}
 
 export const lexiconOf = memo((language: Language): Lexicon => {
   const { script } = LANGUAGES[language];

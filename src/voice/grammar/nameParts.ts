@@ -1,7 +1,8 @@
 import type { Honorific } from '@/i18n/vocabulary';
 import type { Script } from '@/ports/vision';
 
-import { bareForms, withoutDative } from './endings';
+import { bareForms, governedBy, withoutDative } from './endings';
+import { irregularSpellings } from './irregularNames';
 import { memo } from './memo';
 import { type Sound, soundOf } from './nameSounds';
 import { expand, scriptOf, spellingKey, wordsOf } from './text';
@@ -14,6 +15,7 @@ export interface NameWord {
   /** How many of the forms are safe to act on. The rest would make Bengali Samir "Sami's". */
   trusted: number;
   honorific?: Honorific;
+  irregular?: string[];
 }
 
 export interface NameParts {
@@ -42,7 +44,8 @@ export function honorificOf(word: string): Honorific | undefined {
 function nameWord(trusted: string[], doubtful: string[] = []): NameWord {
   const forms = [...trusted, ...doubtful.filter((form) => !trusted.includes(form))];
   const honorific = trusted.map(honorificOf).find(Boolean);
-  return { forms, sounds: forms.map(soundOf), trusted: trusted.length, honorific };
+  const irregular = trusted.map(irregularSpellings).find(Boolean);
+  return { forms, sounds: forms.map(soundOf), trusted: trusted.length, honorific, irregular };
 }
 
 export function savedWord(word: string): NameWord {
@@ -76,6 +79,10 @@ export function heardWords(heard: string): NameWord[] {
   const words = wordsOf(heard);
   const last = words.pop();
   if (!last) return [];
-  if (words.length > 0 && postpositions(scriptOf(last)).includes(last)) return words.map(savedWord);
-  return [...words.map(savedWord), nameWord([last, ...withoutDative(last)], bareForms(last))];
+  const stems = governedBy(last, words[words.length - 1] ?? '');
+  const name = (stems.length > 0 || postpositions(scriptOf(last)).includes(last)) && words.pop();
+  const final = name
+    ? nameWord([name, ...stems])
+    : nameWord([last, ...withoutDative(last)], bareForms(last));
+  return [...words.map(savedWord), final];
 }

@@ -70,7 +70,7 @@ export function soundOf(word: string): Sound {
   // The north drops a last unwritten vowel (Amit), but may keep it after a cluster (Krishna).
   if (!southern && (script === 'Orya' || /[^aeiouA][^aeiouAh]A$/.test(roman))) readings.push(roman);
   // Tamil cannot begin a word with two consonants: Priya is written Piriya.
-  if (script === 'Taml') readings.push(roman.replace(/^([pk])ir/, '$1r'));
+  if (script === 'Taml') readings.push(roman.replace(/^([pk])ir/, '$1r').replace(/^chuv/, 'sv'));
   // Bengali and Odia say that vowel as o, and names are spelled either way: Rabi, Robi.
   if (script === 'Beng' || script === 'Orya')
     readings.push(readings[0].replace('A', 'o'), readings[0].replace(/A/g, 'o'));
@@ -91,7 +91,7 @@ const BLURS: Partial<Record<Script, (spelling: string) => string>> = {
     unvoiced(spelling)
       .replace(/([aeiou])h(?=[aeiou])/g, '$1k')
       .replace(/\Bh/g, '')
-      .replace(/c/g, 's'),
+      .replace(/c|(?<=n)j/g, 's'),
 };
 
 function keyOf(spelling: string, scripts: Script[]): string {

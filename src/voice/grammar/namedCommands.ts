@@ -1,6 +1,6 @@
 import type { Command } from '../intents';
 import { digitsIn } from './digits';
-import { looksLikeVerb, withoutDative } from './endings';
+import { governedBy, looksLikeVerb, withoutDative } from './endings';
 import type { Kind } from './lexicon';
 import { honorificOf } from './nameParts';
 import { fit, type Pattern, pattern } from './pattern';
@@ -63,7 +63,7 @@ const FRAMES: Frame[] = [
   // "Ravi ko phone karo"
   {
     intent: 'call',
-    before: pattern([], ['my', 'hurry', 'again']),
+    before: pattern([], ['my', 'hurry', 'again', 'pronoun']),
     after: pattern([CALLING], ['dative', 'to', 'my', 'do', 'dial', 'one', 'again', 'hurry']),
     marked: true,
   },
@@ -79,6 +79,13 @@ const FRAMES: Frame[] = [
     intent: 'call',
     before: OWNER,
     after: pattern(['number', ['dial', 'call']], ['to', 'do', 'phone']),
+  },
+  { intent: 'call', before: OWNER, after: pattern(['number', 'phone', 'do'], ['to']) },
+  // "get Ravi on the phone"
+  {
+    intent: 'call',
+    before: pattern(['summon'], ['my']),
+    after: pattern(['on', ['phone', 'line']]),
   },
   // "give Ravi a ring"
   { intent: 'call', before: pattern(['give'], ['my']), after: pattern(['call']) },
@@ -106,7 +113,7 @@ const IN_NAMES = new Set<Kind>([
   'speech', 'script', 'full', 'thousand', 'list', 'theme', 'obstacle', 'line', 'walk', 'status',
   'myna',
 ]);
-const NEVER_IN_NAMES = new Set<Kind>(['talk', 'not', 'phone', 'do', 'this']);
+const NEVER_IN_NAMES = new Set<Kind>(['talk', 'not', 'phone', 'do', 'auxiliary', 'this']);
 
 function isInitial(word: string): boolean {
   return /^[a-z]$/.test(word);
@@ -133,6 +140,15 @@ function hasEnding({ words }: Sentence, end: number): boolean {
 
 function hasPostposition({ spans }: Sentence, end: number): boolean {
   return spans[end]?.some(({ kind }) => kind === 'dative');
+}
+
+/** The next word shows that the "ला" of "मंजुला को" is no ending, and the "चा" of "आशाचा नंबर" is. */
+function explainsEnding(sentence: Sentence, end: number): boolean {
+  const [name, next = ''] = sentence.words.slice(end - 1);
+  return (
+    (hasEnding(sentence, end) && hasPostposition(sentence, end)) ||
+    governedBy(next, name).length > 0
+  );
 }
 
 /** "कॉल आया" (a call came) and "फोन खराब" (the phone is broken) have the shape of "call Ravi". */
@@ -164,8 +180,7 @@ function commandAround(
   );
   if (!frame) return null;
   if (frame.intent === 'call' && isNumber) return { intent: 'dial', arg: digits };
-  // The postposition is the proof that the "ला" of "मंजुला को" is no case ending.
-  const last = hasEnding(sentence, end) && hasPostposition(sentence, end) ? end + 1 : end;
+  const last = explainsEnding(sentence, end) ? end + 1 : end;
   return { intent: frame.intent, arg: sentence.words.slice(start, last).join(' ') };
 }
 

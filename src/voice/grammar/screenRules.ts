@@ -6,33 +6,43 @@ import { rule, way } from './rule';
 
 const NEARBY: Kind[] = ['around', 'front'];
 const ERASING: Kind[] = ['delete', 'remove', 'clear'];
-const CHOOSING: Kind[] = ['change', 'to', 'my', 'on', 'start', 'mode', 'dative'];
+const CHOOSING: Kind[] = ['change', 'to', 'my', 'on', 'start', 'mode', 'dative', 'want'];
+
+/** During a call, "who is this" is meant for the caller, so a mode must be named. */
+export const MODES_BY_NAME = [
+  rule({ intent: 'mode', arg: 'things' }, way(['things', 'mode'], GOING)),
+  rule({ intent: 'mode', arg: 'read' }, way(['read', 'mode'], GOING)),
+  rule({ intent: 'mode', arg: 'faces' }, way(['face', 'mode'], GOING)),
+  rule({ intent: 'mode', arg: 'walk' }, way(['walk'], GOING)),
+];
 
 export const MODES = [
   rule(
     { intent: 'mode', arg: 'things' },
     way(['things'], GOING, ASKING, NEARBY, 'detect', 'find', 'all'),
+    way(['things', 'mode', 'want'], 'to'),
     way([NEARBY, ['what', 'mode', 'detect']], GOING, ASKING, 'all'),
     way(['what', 'this'], 'is', 'say', 'detect'),
-    way(['money', 'detect'], GOING),
+    way([['money', 'scene'], 'detect'], GOING),
     way(['money', ['what', 'howMuch'], 'this'], ASKING),
   ),
   rule(
     { intent: 'mode', arg: 'read' },
-    way(['read'], GOING, 'text', 'say', 'front', 'my', 'help', 'all'),
-    way(['written', ['what', 'read', 'say']], ASKING, 'text', 'front'),
+    way(['read'], GOING, 'text', 'say', 'front', 'my', 'help', 'all', 'pronoun', 'want'),
+    way(['written', ['what', 'read', 'say']], ASKING, 'text', 'front', 'thing', 'detect'),
     way(['read', 'what', ['front', 'text']], ASKING),
+    way(['read', 'text', 'thing'], 'to', 'my', 'say'),
     way(['text', ['mode', 'detect']], GOING),
   ),
   rule(
     { intent: 'mode', arg: 'faces' },
-    way(['face'], GOING, 'detect', 'find', 'say'),
-    way(['who', ['this', 'is', 'person', 'face', ...NEARBY]], 'say', 'my', 'to', 'detect', 'all'),
+    way(['face'], GOING, 'detect', 'find', 'say', 'want'),
+    way(['who', ['this', 'is', 'person', 'face', 'detect', ...NEARBY]], 'say', 'my', 'to', 'all'),
     way(['person', ['detect', 'mode']], GOING),
   ),
   rule(
     { intent: 'mode', arg: 'walk' },
-    way(['walk'], GOING, 'help', 'my'),
+    way(['walk'], GOING, 'help', 'my', 'pronoun', 'want'),
     way(['obstacle', ['detect', 'mode', 'say', 'start', 'on']], GOING),
   ),
 ];
@@ -40,18 +50,18 @@ export const MODES = [
 export const SEEING = [
   rule(
     { intent: 'describe' },
-    way(['describe'], ASKING, NEARBY, 'scene', 'all', 'things', 'full'),
+    way(['describe'], ASKING, NEARBY, 'scene', 'all', 'things', 'full', 'pronoun', 'want', 'give'),
     way(['scene', ['say', 'what']], ASKING, NEARBY, 'full'),
     way(['full', NEARBY], ASKING),
   ),
   rule(
     (arg) => ({ intent: 'find', arg }),
-    way(['thing', 'find'], 'my', 'to', 'help', 'say', NEARBY),
-    way(['thing', 'where'], 'my', 'is', 'say', 'find', 'detect'),
+    way(['thing', 'find'], 'my', 'one', 'to', 'help', 'say', NEARBY),
+    way(['thing', 'where'], 'my', 'is', 'say', 'find', 'detect', 'go', NEARBY),
   ),
   rule(
     { intent: 'count_money' },
-    way(['count', ['money', 'start', 'mode']], GOING, 'my', 'help', 'say', 'all'),
+    way(['count', ['money', 'start', 'mode']], GOING, 'my', 'help', 'say', 'all', 'pronoun'),
   ),
   rule({ intent: 'total' }, way(['total'], ASKING, 'howMuch', 'money')),
 ];

@@ -1,6 +1,7 @@
 import type { Language } from '@/i18n/languages';
 
-import { bareForms } from './endings';
+import { cutInTwo } from './cuts';
+import { bareForms, endsAsReport, imperatives, withoutClitic } from './endings';
 import { type Kind, lexiconOf, type Meaning, type Table } from './lexicon';
 import { memo } from './memo';
 import { scriptOf, wordsOf } from './text';
@@ -17,7 +18,7 @@ export interface Sentence {
   kinds: Set<Kind>;
 }
 
-const LONGEST_PHRASE = 6;
+const LONGEST_PHRASE = 8;
 /** No command or phone number is longer. */
 const MOST_WORDS = 24;
 const MOST_LETTERS = 300;
@@ -31,9 +32,20 @@ const NOUNS = new Set<Kind>([
   'commands', 'phone',
 ]);
 
+// prettier-ignore
+const VERBS = new Set<Kind>([
+  'do', 'auxiliary', 'start', 'open', 'go', 'say', 'change', 'on', 'off', 'help', 'connect', 'stop',
+  'end', 'pause', 'resume', 'repeat', 'try', 'more', 'less', 'detect', 'describe', 'find', 'read',
+  'count', 'undo', 'add', 'remember', 'save', 'delete', 'remove', 'clear', 'edit', 'skip',
+  'cancel', 'call', 'dial', 'summon', 'answer', 'lift', 'take', 'reject', 'hangUp', 'putDown',
+]);
+
 /** Recognisers often join these to the word before: "करदो", "କରିଦିଅ". */
-const JOINING = new Set<Kind>(['do', 'say', 'is', 'mode', 'more']);
-const SHORTEST_HALF = 2;
+// prettier-ignore
+const JOINING = new Set<Kind>([
+  'do', 'auxiliary', 'say', 'is', 'what', 'who', 'where', 'front', 'mode', 'more', 'lift', 'digits',
+  'hundred',
+]);
 
 function isNumeral(word: string): boolean {
   return /^\d+$/.test(word);
@@ -62,38 +74,79 @@ function createReader(language: Language) {
     return spelledAs(phrase).concat(lookUp(borrowed[scriptOf(phrase[0])], phrase));
   }
 
-  function unjoin(word: string): string[] {
-    if (scriptOf(word) === 'Latn' || isSpelled(word)) return [word];
-    for (let at = SHORTEST_HALF; at <= word.length - SHORTEST_HALF; at++) {
-      const [head, tail] = [word.slice(0, at), word.slice(at)];
-      if (isSpelled(head) && spelledAs([tail]).some(({ kind }) => JOINING.has(kind)))
-        return [head, tail];
-    }
-    return [word];
+  /** What a phrase means where its last word is an inflected noun or verb. */
+  function inflections(last: string): (head: string[]) => Meaning[] {
+    const nouns = bareForms(last);
+    const verbs = imperatives(last, language);
+    const among = (kinds: Set<Kind>, head: string[], forms: string[]) =>
+      forms.flatMap((form) => meaningsOf([...head, form])).filter(({ kind }) => kinds.has(kind));
+    return (head) => {
+      // "चलना" is listed as walking, so alone it is no form of "चलो".
+      const isListed = head.length === 0 && isSpelled(last);
+      return among(NOUNS, head, nouns).concat(isListed ? [] : among(VERBS, head, verbs));
+    };
   }
 
-  return { meaningsOf, unjoin };
+  function isKnown(word: string): boolean {
+    return isSpelled(word) || inflections(word)([]).length > 0;
+  }
+
+  const joins = memo((word: string) => spelledAs([word]).some(({ kind }) => JOINING.has(kind)));
+
+  function unjoin(word: string): string[] {
+    if (scriptOf(word) === 'Latn') return [word];
+    const plain = withoutClitic(word, language).find(isKnown);
+    return plain ? [plain] : (cutInTwo(word, isKnown, joins) ?? [word]);
+  }
+
+  function spansOf(words: string[]): Span[][] {
+    const endingIn = words.map(inflections);
+    return words.map((word, start) => {
+      const found: Span[] = isNumeral(word)
+        ? [{ kind: 'digits', value: word, end: start + 1 }]
+        : [];
+      for (let end = Math.min(words.length, start + LONGEST_PHRASE); end > start; end--) {
+        const inflected = endingIn[end - 1](words.slice(start, end - 1));
+        for (const { kind, value } of meaningsOf(words.slice(start, end)).concat(inflected)) {
+          found.push({ kind, value, end });
+        }
+      }
+      return found;
+    });
+  }
+
+  return { spansOf, unjoin };
 }
 
-/** Looks up every run of words. Text too long to be meant for the app has no words. */
-export function readSentence(heard: string, language: Language): Sentence {
-  const { meaningsOf, unjoin } = createReader(language);
-  const all = heard.length > MOST_LETTERS ? [] : wordsOf(heard);
-  const words = all.length > MOST_WORDS ? [] : all.flatMap(unjoin);
-  const bare = words.map(bareForms);
-
-  const spans = words.map((word, start) => {
-    const found: Span[] = isNumeral(word) ? [{ kind: 'digits', value: word, end: start + 1 }] : [];
-    for (let end = Math.min(words.length, start + LONGEST_PHRASE); end > start; end--) {
-      const inflected = bare[end - 1]
-        .flatMap((form) => meaningsOf([...words.slice(start, end - 1), form]))
-        .filter(({ kind }) => NOUNS.has(kind));
-      for (const { kind, value } of meaningsOf(words.slice(start, end)).concat(inflected)) {
-        found.push({ kind: kind === 'tag' && end === words.length ? 'polite' : kind, value, end });
-      }
+/** Some words add nothing to a command, but only where they stand. */
+function addMeaningsOfPlace(words: string[], spans: Span[][]): void {
+  const verbEnds = new Set<number>();
+  spans.forEach((here, start) => {
+    for (const { kind, end } of [...here]) {
+      if (kind === 'auxiliary' && !verbEnds.has(start)) continue;
+      if (kind === 'auxiliary') here.push({ kind: 'do', end });
+      if (VERBS.has(kind) || (kind === 'polite' && verbEnds.has(start))) verbEnds.add(end);
+      const isDoubled = (kind === 'what' || kind === 'who') && words[start] === words[end];
+      const isAtEdge = kind === 'tag' ? end === words.length : kind === 'opener' && start === 0;
+      if (isDoubled || isAtEdge) here.push({ kind: 'polite', end });
     }
-    return found;
   });
+}
+
+/** Looks up every run of words. Text that cannot be meant for the app has no words. */
+export function readSentence(heard: string, language: Language): Sentence {
+  const { spansOf, unjoin } = createReader(language);
+  const all = heard.length > MOST_LETTERS ? [] : wordsOf(heard);
+  const written = all.length > MOST_WORDS || endsAsReport(all) ? [] : all;
+  const asWritten = spansOf(written);
+
+  let knownUpTo = 0;
+  const words = written.flatMap((word, at) => {
+    knownUpTo = Math.max(knownUpTo, ...asWritten[at].map(({ end }) => end));
+    return at < knownUpTo ? word : unjoin(word);
+  });
+  const spans = words.join() === written.join() ? asWritten : spansOf(words);
+  addMeaningsOfPlace(words, spans);
 
   return { words, spans, kinds: new Set(spans.flat().map(({ kind }) => kind)) };
 }

@@ -17,17 +17,19 @@ function inEveryScript(signs: string): RegExp {
 const DIGITS = new RegExp(`${inEveryScript('०१२३४५६७८९').source}|[٠-٩۰-۹０-９]`, 'g');
 const NUKTA = inEveryScript('\u093c');
 const CHANDRABINDU = inEveryScript('\u0901');
+/** बन्द is बंद. */
+const HALF_NASAL = /[ङञणनम]\u094d(?=[क-घच-झट-ढत-धप-भ])/g;
 const VIRAMA = inEveryScript('\u094d');
 const LONG_VOWELS = inEveryScript('ईऊएओ\u0940\u0942\u0947\u094b');
 const UNSPOKEN =
   /['’`\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff\u0640]|[\u064b-\u0652]|\u0670|\u0a71|\ufe0f/g;
 const BETWEEN_WORDS = /[\s!-/:-@[-`{-~।॥،؛؟۔\u2010-\u2bff\ud800-\udfff]+/;
 
-/** Letters with two encodings: Malayalam's chillus, Gurmukhi's tippi, Arabic forms in Urdu. */
+/** Two letters for one sound: Malayalam's chillus, Gurmukhi's tippi, Arabic forms in Urdu. */
 // prettier-ignore
 const TWINS: Record<string, string> = {
   'ൺ': 'ണ്', 'ൻ': 'ന്', 'ർ': 'ര്', 'ൽ': 'ല്', 'ൾ': 'ള്', 'ൿ': 'ക്', 'ൌ': 'ൗ', 'ৎ': 'ত্', 'ੰ': 'ਂ',
-  'ي': 'ی', 'ى': 'ی', 'ك': 'ک', 'ه': 'ہ', 'ۃ': 'ہ',
+  'ୱ': 'ଵ', 'ୟ': 'ଯ', 'ي': 'ی', 'ى': 'ی', 'ك': 'ک', 'ه': 'ہ', 'ۃ': 'ہ',
 };
 const HAS_TWIN = new RegExp(Object.keys(TWINS).join('|'), 'g');
 
@@ -45,6 +47,10 @@ export function toDevanagari(word: string): string {
   return word.replace(/[\u0980-\u0d7f]/g, (letter) =>
     String.fromCharCode(FIRST + (letter.charCodeAt(0) % BLOCK)),
   );
+}
+
+export function fromDevanagari(word: string, script: Script): string {
+  return word.replace(/[\u0900-\u097f]/g, shifted(BRAHMIC.indexOf(script) * BLOCK));
 }
 
 /** Turns the digits of any Indian script into 0–9, and leaves the rest as it is. */
@@ -70,7 +76,7 @@ export function wordsOf(text: string): string[] {
 
 /** One key for the spellings of tidy text that differ only in vowel length or joined letters. */
 export function spellingKey(text: string): string {
-  return text.replace(VIRAMA, '').replace(LONG_VOWELS, shifted(-1));
+  return text.replace(HALF_NASAL, '\u0902').replace(VIRAMA, '').replace(LONG_VOWELS, shifted(-1));
 }
 
 function choose(pattern: string): string[] {

@@ -59,6 +59,11 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
   pa: { commands: paCommands, dictation: paDictation, things: paThings },
 };
 
+/** The languages that a wearer of `language` may mix. */
+export function mixedWith(language: Language): Language[] {
+  return [...new Set<Language>([language, 'en', 'hi'])];
+}
+
 /** A name comes with no language, so its script says whose endings and honorifics apply. */
 export function dictationIn(script: Script): DictationWords[] {
   return LANGUAGE_CODES.filter((code) => LANGUAGES[code].script === script).map(
