@@ -26,6 +26,11 @@ test('sure labels are spoken, the most prominent first, and not again for 5 s', 
   assert.deepEqual(await w.during(2000), ['chair', 'cup']);
 });
 
+test('a name of two words is spoken as words', async () => {
+  const w = await looking();
+  assert.deepEqual(await w.see({ objects: [cannedObject('dining table')] }), ['dining table']);
+});
+
 test('full verbosity adds counts and places', async () => {
   const w = await looking({ settings: { verbosity: 'full' } });
   const objects = [

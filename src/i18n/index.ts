@@ -27,6 +27,9 @@ export function createI18n(): i18n {
     fallbackLng: 'en',
     ns: ['messages', 'things'],
     defaultNS: 'messages',
+    // Unless these are given, a key with a space in it ("dining table") is taken for a sentence.
+    nsSeparator: ':',
+    keySeparator: '.',
     initAsync: false,
     interpolation: { escapeValue: false },
   });

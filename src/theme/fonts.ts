@@ -52,6 +52,11 @@ export const FONT_FILES = {
   'Arab-bold': NotoSansArabic_700Bold,
 };
 
+/** Noto draws these two scripts far larger than the others at the same size. */
+export function opticalScale(script: Script | null): number {
+  return script === 'Taml' || script === 'Mlym' ? 0.875 : 1;
+}
+
 export function fontFor(script: Script | null, face: Face): keyof typeof FONT_FILES {
   if (!script || script === 'Latn') return `Latn-${face}`;
   return `${script}-${face === 'bold' ? 'bold' : 'plain'}`;

@@ -2,18 +2,16 @@ import type { Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { scriptRuns } from '@/i18n/scripts';
-import type { Script } from '@/ports/vision';
-import { type Face, fontFor } from '@/theme/fonts';
+
+import { type Face, fontFor, opticalScale } from '@/theme/fonts';
 import { TEXT_SIZES, type TextSize } from '@/theme/metrics';
 import type { Ink } from '@/theme/palettes';
 import { usePalette } from '@/theme/styles';
 
 import { useLargeText } from '../context';
 
-/** Under a large font, headings and the widest scripts grow less, or a word would not fit a line. */
-function tempered(fontSize: number, script: Script | null): number {
-  return Math.min(fontSize, 22) * (script === 'Taml' || script === 'Mlym' ? 0.8 : 1);
-}
+/** Under a large system font, headings start smaller, or one word would not fit on a line. */
+const TEMPERED_HEADING = 22;
 
 interface WordsProps extends Pick<TextProps, 'role' | 'style'> {
   children: string;
@@ -41,7 +39,8 @@ export function Words({
 }: WordsProps) {
   const palette = usePalette();
   const [first, ...others] = scriptRuns(children);
-  const fontSize = useLargeText() ? tempered(TEXT_SIZES[size], first.script) : TEXT_SIZES[size];
+  const largest = useLargeText() ? TEMPERED_HEADING : Infinity;
+  const fontSize = Math.min(TEXT_SIZES[size], largest) * opticalScale(first.script);
   const leading = (first.script ?? 'Latn') === 'Latn' ? 1.25 : 1.55;
 
   return (

@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { type LayoutRectangle, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import type { Language } from '@/i18n/languages';
 import { type Tab, TABS } from '@/navigation/screens';
 import type { IconName } from '@/theme/icons';
 import { CORNER, GAP, SLIDE_MS } from '@/theme/metrics';
 import { paletteStyles } from '@/theme/styles';
 
-import { useLargeText, useMyna, useWords } from '../context';
+import { useLargeText, useLive, useMyna, useWords } from '../context';
 import { Icon } from '../primitives/Icon';
 import { Touch } from '../primitives/Touch';
 import { Words } from '../primitives/Words';
@@ -15,13 +16,10 @@ import { Words } from '../primitives/Words';
 const MARKER_WIDTH = 40;
 const SLIDE = { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) };
 
-function Marker({ over: { x, y, width } }: { over: LayoutRectangle }) {
+function Marker({ over: { x, width } }: { over: LayoutRectangle }) {
   const styles = useStyles();
   const place = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: withTiming(x + (width - MARKER_WIDTH) / 2, SLIDE) },
-      { translateY: withTiming(y, SLIDE) },
-    ],
+    transform: [{ translateX: withTiming(x + (width - MARKER_WIDTH) / 2, SLIDE) }],
   }));
   return <Animated.View style={[styles.marker, place]} />;
 }
@@ -30,9 +28,21 @@ export function TabStrip({ active }: { active: Tab }) {
   const styles = useStyles();
   const { actions } = useMyna();
   const { show } = useWords();
+  const { chosen } = useLive('language');
   const large = useLargeText();
   const [places, setPlaces] = useState<Partial<Record<Tab, LayoutRectangle>>>({});
+  const [crowdedIn, setCrowdedIn] = useState<Language | null>(null);
   const activePlace = places[active];
+
+  /** Where four labels do not fit, the heading still names the tab. */
+  function hasLabel(tab: Tab): boolean {
+    return !large && (crowdedIn !== chosen || tab === active);
+  }
+
+  function onPlaced(tab: Tab, place: LayoutRectangle): void {
+    if (place.y > place.height / 2) setCrowdedIn(chosen);
+    setPlaces((known) => ({ ...known, [tab]: place }));
+  }
 
   return (
     <View role="tablist" style={styles.strip}>
@@ -46,18 +56,15 @@ export function TabStrip({ active }: { active: Tab }) {
             label={show(label)}
             aria-selected={tab === active}
             onPress={() => run('')}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setPlaces((known) => ({ ...known, [tab]: layout }))
-            }
+            onLayout={({ nativeEvent }) => onPlaced(tab, nativeEvent.layout)}
             style={styles.tab}
           >
             <Icon
               name={tab === active ? icon : (`${icon}-outline` as IconName)}
               ink={ink}
-              size={large ? 44 : 28}
+              size={hasLabel(tab) ? 28 : 40}
             />
-            {/* Four large labels would fill half the screen, and the heading names the tab. */}
-            {!large && (
+            {hasLabel(tab) && (
               <Words size="small" face="bold" ink={ink} centred>
                 {show(label)}
               </Words>
@@ -80,8 +87,7 @@ const useStyles = paletteStyles((palette) => ({
   },
   tab: {
     flexGrow: 1,
-    minWidth: '22%',
-    maxWidth: '100%',
+
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: GAP.xs,

@@ -21,8 +21,7 @@ type Parts = RunParts & { remote: Remote; dialogue: Dialogue; player: Player };
 async function read(parts: Parts, run: Run): Promise<void> {
   const { ports, stores, t, camera, player } = parts;
   const chosen = stores.settings.getState().readingScript;
-  /** The script that the phone has leave to read, beside Latin and Devanagari. */
-  let cleared: Script | null = null;
+
   let lastAdvice: MessageKey[] = [];
 
   async function readOut(
@@ -42,22 +41,21 @@ async function read(parts: Parts, run: Run): Promise<void> {
 
   /** False when the matter is settled without the phone's own recogniser. */
   async function phoneMayRead(picture: Picture, script: Script): Promise<boolean> {
-    if (isAlwaysOnPhone(script) || script === cleared) return true;
+    if (isAlwaysOnPhone(script)) return true;
     const outcome = await readOtherScript(parts, run, picture, script);
-    if (outcome === 'phone') cleared = script;
-    else if (outcome === 'nobody') void run.say(t('read.tryAgain'));
+    if (outcome === 'phone') return true;
+    if (outcome === 'nobody') void run.say(t('read.tryAgain'));
     else {
       const lines = outcome.text.split(/\s*\n\s*/).map((text) => ({ text }));
       await readOut(script, async () => lines.shift());
     }
-    return outcome === 'phone';
+    return false;
   }
 
   /** Reads the picture if it can; otherwise returns advice for the next one. */
   async function tryPicture(picture: Picture, isLast: boolean): Promise<MessageKey[] | void> {
     run.show(picture);
-    const dark = await run.guard(ports.vision.isDark(picture));
-    if (!dark && chosen !== 'auto' && !(await phoneMayRead(picture, chosen))) return;
+
     const survey = await run.guard(ports.vision.surveyText(picture, chosen));
     if (survey.found !== 'nothing')
       run.show(
@@ -66,7 +64,8 @@ async function read(parts: Parts, run: Run): Promise<void> {
       );
     const advice = adviceFor(survey);
     // A lit sign at night is a dark picture with good text in it.
-    if (survey.found !== 'text') return dark ? ['camera.dark'] : advice;
+    if (survey.found !== 'text')
+      return (await run.guard(ports.vision.isDark(picture))) ? ['camera.dark'] : advice;
     // If the same advice has not helped, the page is larger than the view: read what there is.
     if (advice.length && !isLast && advice[0] !== lastAdvice[0]) return advice;
     if (!(await phoneMayRead(picture, survey.script))) return;
