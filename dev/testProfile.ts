@@ -3,7 +3,7 @@ import type { Ports } from '@/ports';
 import type { Stores } from '@/stores';
 import type { Contact } from '@/stores/records';
 
-export const SAMPLE_CONTACTS: Omit<Contact, 'id'>[] = [
+const SAMPLE_CONTACTS: Omit<Contact, 'id'>[] = [
   { name: 'Ravi', phone: '+919876543210' },
   { name: 'Amma', phone: '+919876543211' },
   { name: 'Eye clinic', phone: '+919876543212' },

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { setMaxListeners } from 'node:events';
 
 import { startMyna } from '@/start';
 import { createStores } from '@/stores';
@@ -9,6 +10,9 @@ import { createMemoryStorage } from '../dev/standIns/storage';
 import { saveTestProfile } from '../dev/testProfile';
 
 const STEP_MS = 50;
+
+// Welcome queues its twelve languages on one signal.
+setMaxListeners(20);
 
 /** The whole app on stand-ins and a manual clock, with no screen mounted. */
 export async function wear({

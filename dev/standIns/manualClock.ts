@@ -3,7 +3,7 @@ import type { Clock } from '@/ports/clock';
 const START = Date.UTC(2026, 0, 5, 9, 30);
 const MOST_TIMERS_AT_ONE_INSTANT = 10_000;
 
-export interface ManualClock extends Clock {
+interface ManualClock extends Clock {
   /** Moves time on. Timers fire in order, and promises settle before, between and after them. */
   advance(ms: number): Promise<void>;
 }

@@ -11,7 +11,7 @@ interface RemoteCall extends RemoteRequest {
   script?: Script;
 }
 
-export interface RemoteState {
+interface RemoteState {
   behaviour: 'fixed' | 'slow' | 'failing';
   description: string;
   /** What `recognise` answers; lines are separated by newlines. */

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { setMaxListeners } from 'node:events';
 import { test } from 'node:test';
 
 import seedrandom from 'seedrandom';
@@ -11,9 +10,6 @@ import { createWatcher } from './watcher.mts';
 const DAYS = Number(process.env.DAYS ?? 100);
 const FIRST_DAY = Number(process.env.FIRST_DAY ?? 1);
 const HAPPENINGS_A_DAY = 120;
-
-// Welcome queues its twelve languages on one signal.
-setMaxListeners(20);
 
 async function live(day) {
   const random = seedrandom(`day ${day}`);

@@ -12,13 +12,13 @@ import type { Action } from './action';
 const BAUD_RATES = [9600, 57600, 115200, 230400, 460800, 921600, 2000000];
 const REPEAT_SECONDS = [3, 5, 10, 20, 30];
 
-export interface Option extends Action {
+interface Option extends Action {
   id: string;
   isChosen(settings: Settings, language: Language): boolean;
 }
 
 /** A settings page that is a list of options. */
-export interface Choice {
+interface Choice {
   open: Action;
   options: Option[];
 }

@@ -18,8 +18,6 @@ interface DiallerParts extends Basics {
   callPermissions: CallPermissions;
 }
 
-export type Dialler = ReturnType<typeof createDialler>;
-
 export function createDialler({
   ports,
   stores,

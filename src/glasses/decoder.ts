@@ -19,14 +19,12 @@ interface DecoderHandlers {
   wantsImages?(): boolean;
 }
 
-export interface PartFrame {
+interface PartFrame {
   type: number;
   size: number;
   /** Where it starts in the whole stream. */
   position: number;
 }
-
-export type Decoder = ReturnType<typeof createDecoder>;
 
 /** The wire has no sync byte, so a frame is found by its plausible header and proved by its CRC. */
 export function createDecoder({ onFrame, onFailure, wantsImages = () => true }: DecoderHandlers) {

@@ -21,7 +21,7 @@ const LOOK_AGAIN_MS = 1500;
 const CRC_RULE = { limit: 10, windowMs: 10_000 };
 const RECONNECT_RULE = { limit: 3, windowMs: 90_000 };
 
-export type WireMode = 'things' | 'read' | 'faces' | 'walk';
+type WireMode = 'things' | 'read' | 'faces' | 'walk';
 
 interface LinkEvents {
   /** `resumed` after a reconnect, through which the mode goes on. */

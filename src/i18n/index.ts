@@ -1,5 +1,3 @@
-import 'intl-pluralrules';
-
 import { createInstance, type i18n } from 'i18next';
 
 import { CATALOGUES } from './catalogues';

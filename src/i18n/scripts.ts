@@ -8,7 +8,7 @@ const STRETCHES = new RegExp(
   'gu',
 );
 
-export interface ScriptRun {
+interface ScriptRun {
   text: string;
   /** Null for digits and signs alone. */
   script: Script | null;

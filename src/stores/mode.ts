@@ -11,9 +11,9 @@ export interface Outline {
   label?: Phrase;
 }
 
-export type Errand = { kind: 'count'; notes: number[] } | { kind: 'find'; label: string };
+type Errand = { kind: 'count'; notes: number[] } | { kind: 'find'; label: string };
 
-export interface ModeState {
+interface ModeState {
   active: ModeName | null;
   paused: boolean;
   /** Held in memory only. */

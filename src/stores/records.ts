@@ -14,7 +14,6 @@ const phone = z.e164();
 const createdAt = z.iso.datetime();
 
 export const profileSchema = z.object({ id, name, phone, speechLang: z.string(), createdAt });
-export type Profile = z.infer<typeof profileSchema>;
 
 /** Every field has a default, so that a release may add one without a migration. */
 export const settingsSchema = z.object({

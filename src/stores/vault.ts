@@ -6,7 +6,7 @@ import type { Ports } from '@/ports';
 const PREFIX = 'myna:';
 const FORMAT = 1;
 
-export type StorageTrouble = 'damaged' | 'unreadable' | 'unsaved';
+type StorageTrouble = 'damaged' | 'unreadable' | 'unsaved';
 
 interface Change {
   put?: [key: string, data: unknown][];

@@ -11,7 +11,7 @@ const ATTEMPTS = 3;
 const QUESTION_MS = 60_000;
 
 /** How a dialogue ends without an answer. `keyboard` after three attempts, or when asked for. */
-export type Exit = 'keyboard' | 'back' | 'unavailable' | 'cancelled';
+type Exit = 'keyboard' | 'back' | 'unavailable' | 'cancelled';
 
 export type Verdict =
   | { value: string; readBack: string }

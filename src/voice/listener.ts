@@ -10,7 +10,7 @@ import type { Microphone } from './microphone';
 const PATIENCE_MS = 10_000;
 const CALL_STATES = { idle: 'idle', ringing: 'ringing', active: 'in_call' } as const;
 
-export type Heard = string[] | 'silence' | 'unavailable' | 'cancelled';
+type Heard = string[] | 'silence' | 'unavailable' | 'cancelled';
 export type Listener = ReturnType<typeof createListener>;
 
 /** Hands each phrase to whoever asked for one, else offers it as a command. */

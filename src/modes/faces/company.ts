@@ -1,5 +1,5 @@
 /** A person's id, or why the face has no name. */
-export type Identity = string | 'unknown' | 'far';
+type Identity = string | 'unknown' | 'far';
 
 const FRAMES_TO_CHANGE = 2;
 /** A turned head loses a name for a moment, which is not worth a remark. */

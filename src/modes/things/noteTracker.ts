@@ -8,7 +8,7 @@ const UNCLEAR_FRAMES = 4;
 const SURELY_ABSENT = 0.2;
 const SURELY_PRESENT = 0.8;
 
-export type NoteNews =
+type NoteNews =
   /** `afterGap` is false when the last note was never seen to leave. */
   | { kind: 'note'; value: number; afterGap: boolean }
   /** One frame shows a value that the next must confirm. */

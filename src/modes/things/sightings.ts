@@ -3,7 +3,7 @@ import type { FoundObject } from '@/ports/vision';
 
 import { type Position, positionOf } from '../position';
 
-export const SPOKEN_CONFIDENCE = 0.6;
+const SPOKEN_CONFIDENCE = 0.6;
 
 export interface Sighting {
   label: string;

@@ -22,7 +22,7 @@ const OBSTACLE_TYPES = [
   'pothole',
   'hole',
 ] as const;
-export type ObstacleName = (typeof OBSTACLE_TYPES)[number] | 'unknown';
+type ObstacleName = (typeof OBSTACLE_TYPES)[number] | 'unknown';
 
 export function obstacleName(type: string): ObstacleName {
   const tidy = type
