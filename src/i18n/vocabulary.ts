@@ -25,9 +25,9 @@ export type Concept =
   | 'help' | 'commands' | 'status' | 'connected' | 'glasses' | 'connect' | 'home' | 'calls'
   | 'history' | 'settings' | 'about' | 'list' | 'saved'
   // Speech.
-  | 'stop' | 'enough' | 'end' | 'pause' | 'moment' | 'awhile' | 'resume' | 'repeat' | 'again'
-  | 'try' | 'retry' | 'next' | 'ahead' | 'previous' | 'above' | 'last' | 'line' | 'fast' | 'hurry'
-  | 'slow' | 'tooFast' | 'tooSlow' | 'speaking' | 'speed' | 'more' | 'less'
+  | 'stop' | 'enough' | 'end' | 'pause' | 'moment' | 'awhile' | 'minutes' | 'resume' | 'repeat'
+  | 'again' | 'try' | 'retry' | 'next' | 'ahead' | 'previous' | 'above' | 'last' | 'line' | 'fast'
+  | 'hurry' | 'slow' | 'tooFast' | 'tooSlow' | 'speaking' | 'speed' | 'more' | 'less'
   // Seeing.
   | 'things' | 'detect' | 'describe' | 'scene' | 'find' | 'read' | 'text' | 'written' | 'face'
   | 'person' | 'walk' | 'obstacle' | 'count' | 'money' | 'total' | 'undo'

@@ -24,6 +24,9 @@ const SAME_PEOPLE = [
   'Mohammed Mohammad मोहम्मद محمد',
   'Sana सना ثنا',
   'Gurpreet ਗੁਰਪ੍ਰੀਤ',
+  'Singh सिंह சிங் ਸਿੰਘ',
+  'George जॉर्ज ജോർജ്',
+  'Gyan ज्ञान',
 ].map((spellings) => spellings.split(' '));
 
 test('a name is found in any script or spelling, whichever it was saved in', () => {
@@ -68,6 +71,14 @@ test('a different person is never sure', () => {
     const [a, b] = pair.split('/');
     assert.notEqual(match(a, b), b, pair);
     assert.notEqual(match(b, a), a, pair);
+  }
+});
+
+test('a case ending never turns one name into another', () => {
+  const pairs =
+    'अरुणाला/Arun അരുണിനെ/Aruna രാജനെ/Raja ராமுக்கு/Ramu రాముకి/Ram ರಮಣಿಗೆ/Raman কমলকে/Komal ଲଳିତକୁ/Lalita';
+  for (const [heard, other] of pairs.split(' ').map((pair) => pair.split('/'))) {
+    assert.deepEqual(match(heard, other), [other], heard);
   }
 });
 

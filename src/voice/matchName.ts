@@ -48,10 +48,11 @@ function keysOf(candidate: { name: string }): Keys {
 function wordLikeness(heard: NameWord, saved: NameWord): number {
   const shared = heard.honorific === saved.honorific ? heard.honorific : undefined;
   if (shared === 'doctor' || shared === 'mr' || shared === 'mrs') return 1;
-  if (heard.irregular && heard.irregular === saved.irregular) return 1;
   let best = shared === 'mother' || shared === 'father' ? DOUBTFUL : 0;
   heard.sounds.forEach((sound, i) => {
-    best = Math.max(best, likeness(sound, saved.sounds[0]) * (i < heard.trusted ? 1 : DOUBTFUL));
+    const isListedAlike = heard.irregular[i] && heard.irregular[i] === saved.irregular[0];
+    const alike = isListedAlike ? 1 : likeness(sound, saved.sounds[0]);
+    best = Math.max(best, alike * (i < heard.trusted ? 1 : DOUBTFUL));
   });
   return best < ALIKE ? 0 : best;
 }
@@ -91,8 +92,11 @@ function score(heard: NameParts, saved: NameParts, compare: Compare): number {
 
 function outlinesSaid({ core }: NameParts): Set<string> {
   const words = core.length === 2 ? [...core, joined(core)] : core;
-  const forms = words.flatMap(({ forms, honorific, irregular = [] }) =>
-    forms.concat(irregular, honorific && honorific !== 'kin' ? wordsFor(honorific) : []),
+  const forms = words.flatMap(({ forms, honorific, irregular }) =>
+    forms.concat(
+      irregular.flatMap((spellings) => spellings ?? []),
+      honorific && honorific !== 'kin' ? wordsFor(honorific) : [],
+    ),
   );
   return new Set(forms.flatMap(outlinesOf));
 }

@@ -89,6 +89,7 @@ test('the same words mean what the moment allows', () => {
   assert.deepEqual(outcomes('cancel'), ['cancel', 'reject', 'none', 'cancel', 'cancel']);
   assert.deepEqual(outcomes('stop'), ['stop', 'stop', 'stop', 'none', 'none']);
   assert.deepEqual(outcomes('walk'), ['mode walk', 'mode walk', 'mode walk', 'none', 'none']);
+  assert.deepEqual(outcomes('who is this'), ['mode faces', 'none', 'none', 'none', 'none']);
   assert.deepEqual(outcomes('yes'), ['none', 'none', 'none', 'yes', 'none']);
   assert.deepEqual(outcomes('undo'), ['undo', 'none', 'none', 'none', 'undo']);
   assert.deepEqual(outcomes('call Ravi'), ['call Ravi', 'none', 'none', 'none', 'none']);

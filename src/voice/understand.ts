@@ -1,4 +1,4 @@
-import type { Language } from '@/i18n/languages';
+import { type Language, LANGUAGES } from '@/i18n/languages';
 
 import {
   ANSWERS,
@@ -21,7 +21,6 @@ import {
   TRY_AGAIN,
   UNDO,
 } from './grammar/controlRules';
-import { lexiconOf } from './grammar/lexicon';
 import { namedCommand, UNNAMED } from './grammar/namedCommands';
 import { applyRules, type Rule } from './grammar/rule';
 import { MODES, MODES_BY_NAME, RECORDS, SCREENS, SEEING, SETTINGS } from './grammar/screenRules';
@@ -58,5 +57,6 @@ export function understand(heard: string, language: Language, state: HearingStat
 
 /** Builds a language's tables now, so that its first command does not wait for them. */
 export function warmUp(language: Language): void {
-  lexiconOf(language);
+  const unknownWord = LANGUAGES[language].ownName.repeat(2);
+  understand(`call ${unknownWord} को`, language, 'idle');
 }

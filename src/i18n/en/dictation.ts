@@ -12,7 +12,8 @@ export const dictation: DictationWords = {
     save (|it|this|him|her) as, name (him|her|it), hello, hi, ok, okay, yes, um, uh, please`,
   afterName: 'is (my|his|her|the) name, here, speaking, please, thanks, thank you',
   verbForms: `*...ting, *..ding, *..ging, *.ming, *..king, *.ling, going, *..ted, *.ded, *..led,
-    *..ked, *..ged, *..hed, *..sed`,
+    *..ked, *..ged, *..hed, *..sed, *.(ega|egi|enge|unga|ungi|oge), kar(ta|te|ke|ne),
+    (laga|utha|mila)ya`,
   misheardDigits: {
     0: 'oh, o, ओ',
     1: 'won',

@@ -14,6 +14,7 @@ export const dictation: DictationWords = {
   afterName: 'ہے, ہیں, ہوں, بول رہ(ا|ی) ہوں',
   requestEndings: '(یں|یے|ئے|یئے|ئیے|نا)>و, (ئیں|ئیے|یئے|یے|نا|و)>ؤ',
   reportForms: 'ملا',
+  verbForms: '*..ایا, (کر|آ|لگ|کٹ|جا|اٹھا|کاٹ)(تا|تی|تے|کے|نے|وں), (کٹ|کاٹ)(ا|ی), لگی, آئے',
   honorifics: {
     respect: 'جی, صاحب, جان, سر',
     doctor: 'ڈاکٹر',

@@ -12,7 +12,12 @@ const ACTIVITIES: Kind[] = [
   'money', 'obstacle', 'describe', 'dative',
 ];
 
-export const IDIOM = rule({ intent: 'none' }, way(['idiom'], 'all', 'name', 'number'));
+export const IDIOM = rule(
+  { intent: 'none' },
+  way(['idiom'], 'all', 'name', 'number'),
+  // "ठीक करो" is "put it right", which is no yes.
+  way(['correct', 'do'], 'my', 'name', 'number', 'all'),
+);
 
 export const HELP = rule(
   { intent: 'help' },
@@ -42,7 +47,7 @@ export const STATUS = rule(
 
 export const STOP = rule(
   { intent: 'stop' },
-  way([['stop', 'off']], ACTIVITIES, 'all', 'enough'),
+  way([['stop', 'off']], ACTIVITIES, 'all', 'enough', 'pause'),
   // Only alone: "बस पढ़ो" is "just read".
   way(['enough']),
   way(['end', ACTIVITIES]),
@@ -52,6 +57,7 @@ export const PAUSE = rule(
   { intent: 'pause' },
   way(['pause'], ACTIVITIES),
   way(['moment'], ACTIVITIES, 'pause'),
+  way(['minutes', ['pause', 'stop']], ACTIVITIES, 'digits', 'to'),
   way(
     [
       ['moment', 'awhile'],
@@ -92,7 +98,8 @@ export const LINES = [
     { intent: 'previous_line' },
     way(['previous'], SPEAKING, 'line', 'go', 'to', 'one', 'back', 'again', 'repeat'),
     way(['previous', 'line', 'what'], 'is'),
-    way([['back', 'above', 'last'], 'line'], SPEAKING, 'go', 'to', 'one'),
+    // Not "this is the last line".
+    pattern([['back', 'above', 'last'], 'line'], [...SPEAKING, 'do', 'go', 'to', 'one']),
   ),
 ];
 

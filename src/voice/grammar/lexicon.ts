@@ -19,6 +19,7 @@ export interface Meaning {
 export interface Table {
   keyOf: (word: string) => string;
   meanings: Map<string, Meaning[]>;
+  sortedKeys: string[];
 }
 
 export interface Lexicon {
@@ -94,7 +95,18 @@ function tabulate(language: Language, keyOf: Table['keyOf'], only?: Script): Tab
       else if (!known.includes(meaning)) known.push(meaning);
     }
   }
-  return { keyOf, meanings };
+  return { keyOf, meanings, sortedKeys: [...meanings.keys()].sort() };
+}
+
+/** Whether any phrase's key begins this way. */
+export function hasPrefix({ sortedKeys }: Table, prefix: string): boolean {
+  let low = 0;
+  for (let high = sortedKeys.length - 1; low < high;) {
+    const middle = (low + high) >> 1;
+    if (sortedKeys[middle] < prefix) low = middle + 1;
+    else high = middle;
+  }
+  return sortedKeys[low].startsWith(prefix);
 }
 
 const spelledIn = memo((language: Language) => tabulate(language, spellingKey));

@@ -5,6 +5,7 @@ import { bareForms, governedBy, withoutDative } from './endings';
 import { irregularSpellings } from './irregularNames';
 import { memo } from './memo';
 import { type Sound, soundOf } from './nameSounds';
+import { romanise } from './romanise';
 import { expand, scriptOf, spellingKey, wordsOf } from './text';
 import { dictationIn, VOCABULARIES } from './vocabularies';
 
@@ -15,7 +16,7 @@ export interface NameWord {
   /** How many of the forms are safe to act on. The rest would make Bengali Samir "Sami's". */
   trusted: number;
   honorific?: Honorific;
-  irregular?: string[];
+  irregular: (string[] | undefined)[];
 }
 
 export interface NameParts {
@@ -44,7 +45,7 @@ export function honorificOf(word: string): Honorific | undefined {
 function nameWord(trusted: string[], doubtful: string[] = []): NameWord {
   const forms = [...trusted, ...doubtful.filter((form) => !trusted.includes(form))];
   const honorific = trusted.map(honorificOf).find(Boolean);
-  const irregular = trusted.map(irregularSpellings).find(Boolean);
+  const irregular = forms.map(irregularSpellings);
   return { forms, sounds: forms.map(soundOf), trusted: trusted.length, honorific, irregular };
 }
 
@@ -74,6 +75,15 @@ const postpositions = memo((script: Script) =>
     .filter((word) => scriptOf(word) === script),
 );
 
+/** "రాముకి" is Ramu, and "ராமுக்கு" as much Ram as Ramu. Longer names have no such twin. */
+function sureStems(word: string): string[] {
+  const stems = withoutDative(word);
+  const isShort = (stem: string) => /^[^aeiouA]*[aeiouA]+[^aeiouA]+$/.test(romanise(stem));
+  const hasTwin = (stem: string) => stems.some((other) => romanise(other) === `${romanise(stem)}u`);
+  const others = stems.filter((stem) => !(isShort(stem) && hasTwin(stem)));
+  return others.length < stems.length && scriptOf(word) === 'Taml' ? [] : others;
+}
+
 /** Only the last word of a name takes an ending, and not where a postposition does that job. */
 export function heardWords(heard: string): NameWord[] {
   const words = wordsOf(heard);
@@ -83,6 +93,6 @@ export function heardWords(heard: string): NameWord[] {
   const name = (stems.length > 0 || postpositions(scriptOf(last)).includes(last)) && words.pop();
   const final = name
     ? nameWord([name, ...stems])
-    : nameWord([last, ...withoutDative(last)], bareForms(last));
+    : nameWord([last, ...sureStems(last)], bareForms(last));
   return [...words.map(savedWord), final];
 }

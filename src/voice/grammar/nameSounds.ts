@@ -20,6 +20,7 @@ function respell(roman: string): string {
     .replace(/^shr/, 'sr')
     .replace(/oh(?=n)/, 'o')
     .replace(/med$/, 'mad')
+    .replace(/nder$/, 'ndar')
     .replace(/ao$/, 'av')
     .replace(/x|ksh/g, 'ks')
     .replace(/c(?!c?h)/g, 'k')
@@ -68,12 +69,12 @@ export function soundOf(word: string): Sound {
   );
   const readings = southern ? [roman] : [roman.replace(/A$/, '')];
   // The north drops a last unwritten vowel (Amit), but may keep it after a cluster (Krishna).
-  if (!southern && (script === 'Orya' || /[^aeiouA][^aeiouAh]A$/.test(roman))) readings.push(roman);
+  if (!southern && /[^aeiouA][^aeiouAh]A$/.test(roman)) readings.push(roman);
   // Tamil cannot begin a word with two consonants: Priya is written Piriya.
   if (script === 'Taml') readings.push(roman.replace(/^([pk])ir/, '$1r').replace(/^chuv/, 'sv'));
   // Bengali and Odia say that vowel as o, and names are spelled either way: Rabi, Robi.
   if (script === 'Beng' || script === 'Orya')
-    readings.push(readings[0].replace('A', 'o'), readings[0].replace(/A/g, 'o'));
+    readings.push(readings[0].replace(/A(?!.*A)/, 'o'), readings[0].replace(/A/g, 'o'));
   return { script, spellings: [...new Set(readings)].map((each) => respell(each.toLowerCase())) };
 }
 

@@ -11,7 +11,7 @@ const EVERYDAY: Record<string, string> = { च: 'ch', श: 'sh', ष: 'sh', ऋ:
 export function romanise(word: string): string {
   if (scriptOf(word) === 'Latn') return anyAscii(word);
   return anyAscii(
-    toDevanagari(word)
+    toDevanagari(word.replace(/ज्ञ/g, 'ग्य'))
       .replace(/\u0902(?=[क-नय-ह])/g, 'n')
       .replace(/[क-ह](?![\u093e-\u094d\u0957])/g, '$&A')
       .replace(/[चशषऋ]|\u0943/g, (letter) => EVERYDAY[letter]),

@@ -2,7 +2,7 @@ import type { Language } from '@/i18n/languages';
 
 import { cutInTwo } from './cuts';
 import { bareForms, endsAsReport, imperatives, withoutClitic } from './endings';
-import { type Kind, lexiconOf, type Meaning, type Table } from './lexicon';
+import { hasPrefix, type Kind, lexiconOf, type Meaning, type Table } from './lexicon';
 import { memo } from './memo';
 import { scriptOf, wordsOf } from './text';
 
@@ -18,7 +18,6 @@ export interface Sentence {
   kinds: Set<Kind>;
 }
 
-const LONGEST_PHRASE = 8;
 /** No command or phone number is longer. */
 const MOST_WORDS = 24;
 const MOST_LETTERS = 300;
@@ -99,13 +98,21 @@ function createReader(language: Language) {
     return plain ? [plain] : (cutInTwo(word, isKnown, joins) ?? [word]);
   }
 
+  function beginsPhrase(head: string[]): boolean {
+    return spelled
+      .concat(borrowed[scriptOf(head[0])] ?? [])
+      .some((table) => hasPrefix(table, head.map(keyers(table.keyOf)).join('')));
+  }
+
   function spansOf(words: string[]): Span[][] {
     const endingIn = words.map(inflections);
     return words.map((word, start) => {
       const found: Span[] = isNumeral(word)
         ? [{ kind: 'digits', value: word, end: start + 1 }]
         : [];
-      for (let end = Math.min(words.length, start + LONGEST_PHRASE); end > start; end--) {
+      let end = start + 1;
+      while (end < words.length && beginsPhrase(words.slice(start, end))) end++;
+      for (; end > start; end--) {
         const inflected = endingIn[end - 1](words.slice(start, end - 1));
         for (const { kind, value } of meaningsOf(words.slice(start, end)).concat(inflected)) {
           found.push({ kind, value, end });
