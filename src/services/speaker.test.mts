@@ -36,8 +36,35 @@ test('tells a finished utterance from a failed one and a stopped one', async () 
   await settle();
   said[0].onDone();
   said[1].onError(new Error());
+  await settle();
+  said.pop().onError(new Error());
   speaker.stop();
   assert.deepEqual(await Promise.all(outcomes), ['done', 'failed', 'stopped']);
+});
+
+test('a warning that a dead engine refuses is said by its replacement', async () => {
+  let alive;
+  const heard = [];
+  const speaker = createSpeaker({
+    async getAvailableVoicesAsync() {
+      alive = true;
+      return [];
+    },
+    speak: (text, { onDone, onError }) => (alive ? onDone(heard.push(text)) : onError()),
+  });
+  alive = false;
+  assert.equal(await speaker.speak('pole, near', HINDI), 'done');
+  assert.deepEqual(heard, ['pole, near']);
+});
+
+test('speech that is stopped while the engine is replaced is not said late', async () => {
+  const { speaker, said } = setUp();
+  const outcome = speaker.speak('welcome', HINDI);
+  await settle();
+  said[0].onError(new Error());
+  speaker.stop();
+  assert.equal(await outcome, 'stopped');
+  assert.equal(said.length, 1);
 });
 
 test('a warning does not wait behind speech that was stopped while the engine started', async () => {

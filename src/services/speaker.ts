@@ -24,17 +24,24 @@ export function createSpeaker(engine: Engine): Speaker {
     languages,
     async speak(text, { language, rate }) {
       const stopsBefore = stops;
-      await started;
-      if (stops !== stopsBefore) return 'stopped';
-      return new Promise((resolve) => {
-        engine.speak(text, {
-          language: bare(language),
-          rate,
-          onDone: () => resolve('done'),
-          onStopped: () => resolve('stopped'),
-          onError: () => resolve('failed'),
+
+      async function sayAfter(ready: Promise<unknown>): ReturnType<Speaker['speak']> {
+        await ready;
+        if (stops !== stopsBefore) return 'stopped';
+        return new Promise((resolve) => {
+          engine.speak(text, {
+            language: bare(language),
+            rate,
+            onDone: () => resolve('done'),
+            onStopped: () => resolve('stopped'),
+            onError: () => resolve('failed'),
+          });
         });
-      });
+      }
+
+      const outcome = await sayAfter(started);
+      // Android may have killed or updated the engine. Listing voices replaces a dead one.
+      return outcome === 'failed' ? sayAfter(languages()) : outcome;
     },
     stop() {
       stops++;
