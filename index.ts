@@ -12,7 +12,7 @@ import { createPermissions } from '@/services/permissions';
 import { createPulse } from '@/services/pulse';
 import { createRecogniser } from '@/services/recogniser';
 import { createSpeaker } from '@/services/speaker';
-import { screenReader, watchFocus, watchLargeText, watchOnline } from '@/services/watches';
+import { createScreenReader, watchFocus, watchLargeText, watchOnline } from '@/services/watches';
 import { startMyna } from '@/start';
 
 import { phone, screeningRole } from './modules/myna-phone';
@@ -48,7 +48,7 @@ const ports: Ports = {
     openSettings,
   }),
   background,
-  screenReader,
+  screenReader: createScreenReader(clock),
   pulse: createPulse(vibrateAsAlarm),
   watchOnline,
   watchFocus,

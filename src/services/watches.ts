@@ -1,11 +1,15 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AccessibilityInfo, AppState, Dimensions, type HostInstance } from 'react-native';
 
+import type { Clock } from '@/ports/clock';
 import type { ScreenReader } from '@/ports/system';
+import { createAlarm } from '@/time/alarm';
 
 import { watching } from './subscription';
 
 const LARGE_FONT_SCALE = 1.45;
+/** A screen joins the window only after it has mounted. TalkBack ignores a focus sent sooner. */
+const SCREEN_SHOWN_MS = 500;
 
 export const watchOnline = watching(
   async () => (await getNetworkStateAsync()).isInternetReachable === true,
@@ -25,10 +29,16 @@ export const watchLargeText = watching(
     ),
 );
 
-export const screenReader: ScreenReader = {
-  watch: watching(
-    () => AccessibilityInfo.isScreenReaderEnabled(),
-    (listener) => AccessibilityInfo.addEventListener('screenReaderChanged', listener),
-  ),
-  focus: (view) => AccessibilityInfo.sendAccessibilityEvent(view as HostInstance, 'focus'),
-};
+export function createScreenReader(clock: Clock): ScreenReader {
+  const shown = createAlarm(clock);
+  return {
+    watch: watching(
+      () => AccessibilityInfo.isScreenReaderEnabled(),
+      (listener) => AccessibilityInfo.addEventListener('screenReaderChanged', listener),
+    ),
+    focus: (view) =>
+      shown.set(SCREEN_SHOWN_MS, () =>
+        AccessibilityInfo.sendAccessibilityEvent(view as HostInstance, 'focus'),
+      ),
+  };
+}
