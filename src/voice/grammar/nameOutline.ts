@@ -1,18 +1,19 @@
 import anyAscii from 'any-ascii';
 
-import { memo } from './memo';
-
 const FAMILIES = ['aeiou', 'kgqcsjzxy', 'td', 'pbfvw', 'nm', 'r', 'l', 'h'];
 
 /** A letter's family of sounds; a space between words; empty for a silent sign. */
-const familyOf = memo((letter: string) => {
+function familyOf(letter: string): string {
   if ('اع'.includes(letter)) return 'a';
   // Urdu says these as s and z, where the library gives their Arabic sounds.
   if ('ثذضظ'.includes(letter)) return 'k';
   const [sound = "'"] = anyAscii(letter).toLowerCase();
   if (sound === "'") return '';
   return FAMILIES.find((family) => family.includes(sound))?.[0] ?? (/\d/.test(sound) ? sound : ' ');
-});
+}
+
+/** Read in place: without a JIT, a call for each letter of a long list is slow. */
+const families: Record<number, string> = {};
 
 /**
  * Each word's first sound, then its r, l and nasal sounds, which every script and spelling keeps.
@@ -23,7 +24,7 @@ export function outlinesOf(name: string): string[] {
   let outline = '';
   let last = '';
   for (let i = 0; i <= name.length; i++) {
-    const family = i < name.length ? familyOf(name[i]) : ' ';
+    const family = i < name.length ? (families[name.charCodeAt(i)] ??= familyOf(name[i])) : ' ';
     if (family === ' ') {
       if (outline) outlines.push(outline);
       outline = last = '';
