@@ -15,7 +15,9 @@ Style = Literal["text", "display", "receipt"]
 
 DEBIAN_FONTS = Path("/usr/share/fonts")
 NPM_FONTS = Path.home() / ".cache/myna-fonts/node_modules/@fontsource"
-NPM_SUBSETS = re.compile(r"-(latin|devanagari|bengali|gujarati|tamil)-\d+-")
+NPM_SUBSETS = re.compile(
+    r"-(latin|devanagari|bengali|gujarati|gurmukhi|oriya|tamil|kannada|arabic)-\d+-"
+)
 FIELDS = "%{file}\t%{family[0]}\t%{weight}\t%{slant}\t%{charset}\n"
 LIGHT, BOLD = 50, 180  # Fontconfig's weights.
 
@@ -26,15 +28,17 @@ LATIN = re.compile(
     r"|Kaushan|Play|Cabin|Dosis|Linux (Libertine|Biolinum) O|Vollkorn$|Courier|Inconsolata|OCR B$"
     r"|DotGothic|Terminus|IBM 3270|IPAGothic|OpenDin|Routed|Oxygen|Anton|Oswald|Montserrat|Archivo"
     r"|Abril|Alfa Slab|Share Tech|Baloo 2|Poppins|Teko|Khand|Rajdhani|Kalam|Mukta|Martel|Rasa"
+    r"|Ubuntu Mono|VT323|Courgette|Exo 2|Bree"
 )
-RECEIPT = re.compile(r"Mono|Courier|Inconsolata|OCR|DotGothic|Terminus|3270|IPAGothic")
+RECEIPT = re.compile(r"Mono|Courier|Inconsolata|OCR|DotGothic|Terminus|3270|IPAGothic|VT323")
+NASTALIQ = re.compile(r"Nastaliq|Gulzar")
 EVERYDAY = re.compile(r"Noto|Liberation|Nimbus|DejaVu|Lohit|Carlito")
 VARIANT = re.compile(
     r" (Thin|Extra|Semi|Demi|Light|Bold|Medium|Black|Heavy|Half|Narrow|Wide|Condensed|Basic).*"
 )
 MISSHAPES_CONJUNCTS = re.compile(r"Free|Mitra|Ani$|padmaa$|Karumbi")
 # These give the Indian digits European shapes.
-EUROPEAN_DIGITS = re.compile(r"Hind|Khand|Poppins|Rajdhani|Teko|Karma")
+EUROPEAN_DIGITS = re.compile(r"Hind|Khand|Poppins|Rajdhani|Teko|Karma|Rozha")
 INDIAN_DIGITS = sum(0x3FF << zero for zero in range(0x966, 0xD80, 0x80))
 
 
@@ -105,8 +109,8 @@ def _weighted(script: str, style: Style, needs: str) -> tuple[list[Face], list[f
         share = 3.0 if EVERYDAY.match(name) else 1.0
         if RECEIPT.search(name):
             share *= 6 if style == "receipt" else 0.3
-        if "Nastaliq" in name:
-            share *= 7  # Most Urdu is set in it, and few such fonts are free.
+        if NASTALIQ.search(name):
+            share *= 6  # Most Urdu is set in it, and few such fonts are free.
         if style == "display" and any(face.weight >= BOLD for face in members):
             share *= 2
         likes = [_liking(face, style) for face in members]

@@ -39,7 +39,12 @@ BILL_WORDS = re.split(
     "SGST, GSTIN, MRP, M.R.P., Net Wt., Discount, Round off, Invoice No., Bill No, Date, Time, "
     "Tel, Ph., Mob., Batch No., Mfg., Exp., Paid, Balance, Due, Card, UPI, Incl., Pvt. Ltd.",
 )
-SMALL_WORDS = re.split(" ", "the of and to a in is for or on be by with as at it I all if not no")
+# The lists give no frequencies, and these make up a good part of any page.
+SMALL_WORDS = {
+    "Latn": "the of and to a in is for or on be by with as at it I all if not no",
+    "Deva": "के है में की और से का को हैं पर ने भी नहीं कि यह एवं लिए था थीं तो व आहे आणि या श्री डॉ",
+    "Arab": "کے میں کی ہے اور سے کا کو نے اس کہ ہیں پر بھی یہ نہیں ایک ان وہ تو ہو کر تھا لیے گے",
+}
 
 
 def _word_list(language: str) -> str:
@@ -100,8 +105,8 @@ def _invented_word(rng: Random, script: str) -> str:
 def word(rng: Random, script: str) -> str:
     if script in UNREADABLE or rng.random() < 0.03:
         return _invented_word(rng, script)
-    if script == "Latn" and rng.random() < 0.12:
-        return rng.choice(SMALL_WORDS)
+    if script in SMALL_WORDS and rng.random() < 0.1:
+        return rng.choice(SMALL_WORDS[script].split())
     pool, weights = _vocabulary(rng.choice(LANGUAGES[script]), script)
     chosen = rng.choices(pool, cum_weights=weights)[0]
     if script == "Mlym" and rng.random() < 0.6:

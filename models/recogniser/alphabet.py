@@ -11,16 +11,15 @@ from drawing.ink import ARABIC
 from drawing.scripts import digits, letters
 
 UNKNOWN_WORD = "\ufffd"
-NON_JOINER = "\u200c"
 SHARED = " " + string.ascii_letters + string.digits + "₹$.,:;!?'\"()[]-/%&+=*#@|°"
 # Look-alikes that sound the same share a class, or they would split its confidence.
-FOLDED = str.maketrans("“”‘’—", "\"\"''-")
+FOLDED = str.maketrans("“”‘’—", "\"\"''-", "\u200c")
 
 
 def choose_symbols(script: str, base: Iterable[str]) -> list[str]:
     """The CTC blank, everything that is drawn, and the base model's clusters (subscripts)."""
     own = letters(script) + digits(script) + ("،؛؟۔" if script == "Arab" else "।")
-    clusters = [name for name in base if len(name) > 1 and set(name) <= {*own, NON_JOINER}]
+    clusters = [name for name in base if len(name) > 1 and set(name) <= set(own)]
     return ["", UNKNOWN_WORD, *dict.fromkeys(SHARED + own), *clusters]
 
 

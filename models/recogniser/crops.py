@@ -123,7 +123,8 @@ def _photograph(rng: Random, picture: np.ndarray, latin: bool, style: Style) -> 
     per_em = least * (36 / least) ** (rng.random() ** 1.4)
     stretch = rng.lognormvariate(0, 0.07) if style == "text" else rng.lognormvariate(-0.03, 0.19)
     if style == "receipt" and latin and per_em > 18 and rng.random() < 0.2:
-        stretch = rng.uniform(0.5, 0.75)  # Tills print totals at double height.
+        # Tills print totals at double height or double width.
+        stretch = rng.uniform(0.45, 0.75) if rng.random() < 0.75 else rng.uniform(1.4, 1.9)
     height, width = (max(6, round(side * per_em / EM)) for side in picture.shape)
     softness = rng.uniform(0.15, 0.3 + 0.042 * per_em) * EM / per_em
     picture = cv2.GaussianBlur(picture, (0, 0), softness * rng.uniform(0.8, 1.15), None, softness)

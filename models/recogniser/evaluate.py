@@ -13,7 +13,7 @@ import numpy as np
 import onnxruntime
 from rapidfuzz.distance import Levenshtein
 
-from recogniser.alphabet import NON_JOINER, UNKNOWN_WORD
+from recogniser.alphabet import UNKNOWN_WORD
 from recogniser.export import ALPHABETS, MODELS
 from recogniser.network import BASES
 from recogniser.samples import samples
@@ -38,7 +38,7 @@ class Reader:
 def measure(reader: Reader, script: str, count: int) -> dict[str, np.ndarray]:
     tallies: dict[str, np.ndarray] = defaultdict(lambda: np.zeros(2, int))
     for picture, label in islice(samples(Random("evaluation"), script), count):
-        label, read = label.replace(NON_JOINER, ""), reader.read(picture)
+        read = reader.read(picture)
         if not label:
             tallies["clutter read"] += bool(read.strip(f"{UNKNOWN_WORD} ")), 1
         elif UNKNOWN_WORD in label:

@@ -9,7 +9,7 @@ import torch
 from onnxruntime.quantization import QuantType, quantize_dynamic
 from torch import Tensor, nn
 
-from recogniser.alphabet import NON_JOINER, UNKNOWN_WORD
+from recogniser.alphabet import UNKNOWN_WORD
 from recogniser.network import BASES, Recogniser, load
 
 ROOT = Path(__file__).resolve().parents[2]
@@ -63,9 +63,10 @@ def main() -> None:
     for script in arguments.scripts:
         network = load(script, arguments.folder)
         write_model(network, MODELS / f"text-line-{script}.onnx")
-        symbols = [symbol.replace(NON_JOINER, "") for symbol in network.symbols]
-        alphabets[script] = {"height": network.height, "symbols": symbols}
-        ALPHABETS.write_text(json.dumps(alphabets, ensure_ascii=False, indent=2) + "\n")
+        alphabets[script] = {"height": network.height, "symbols": network.symbols}
+        draft = ALPHABETS.with_suffix(".part")
+        draft.write_text(json.dumps(alphabets, ensure_ascii=False, indent=2) + "\n")
+        draft.replace(ALPHABETS)
 
 
 if __name__ == "__main__":

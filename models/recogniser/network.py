@@ -22,11 +22,13 @@ BASES = {
     "Arab": "Arabic",
 }
 STRIDE = 3
-EDGES, SHAPES, CONTEXT = 16, 64, 96
+EDGES, SHAPES, CONTEXT = 16, 96, 96
+
+Pair = tuple[int, int]
 
 
-def _block(inputs: int, outputs: int, rows: int, padding: int) -> nn.Sequential:
-    convolution = nn.Conv2d(inputs, outputs, (rows, 3), (2, 1), (padding, 1), bias=False)
+def _block(inputs: int, outputs: int, kernel: Pair, stride: Pair, padding: Pair) -> nn.Sequential:
+    convolution = nn.Conv2d(inputs, outputs, kernel, stride, padding, bias=False)
     return nn.Sequential(convolution, nn.BatchNorm2d(outputs), nn.ReLU())
 
 
@@ -35,11 +37,15 @@ class Recogniser(nn.Module):
         super().__init__()
         self.height, self.symbols = height, symbols
         self.shape = (height, column, memory, symbols)
-        self.edges = nn.Conv2d(1, EDGES, 3, padding=1)
+        # Left as Tesseract has it: at full resolution, its gradient is the dearest of all.
+        self.edges = nn.Conv2d(1, EDGES, 3, padding=1).requires_grad_(False)
         self.column = nn.LSTM(EDGES, column)
         # Tesseract sees one 3 px column at a time. Heavy, outlined or dotted type needs more.
         self.shapes = nn.Sequential(
-            _block(EDGES, 32, 3, 1), _block(32, 64, 3, 1), _block(64, SHAPES, height // 12, 0)
+            _block(1, 16, (5, 5), (STRIDE, STRIDE), (1, 1)),
+            _block(16, 32, (3, 3), (2, 1), (1, 1)),
+            _block(32, 64, (3, 3), (2, 1), (1, 1)),
+            _block(64, SHAPES, (height // 12, 3), (1, 1), (0, 1)),
         )
         self.rightward = nn.LSTM(column + SHAPES, CONTEXT)
         self.leftward = nn.LSTM(CONTEXT, CONTEXT)
@@ -49,7 +55,7 @@ class Recogniser(nn.Module):
     def forward(self, lines: Tensor) -> Tensor:
         """[batch, 1, height, width] to logits [width / 3, batch, symbol]."""
         edges = torch.tanh(nn.functional.max_pool2d(self.edges(lines), STRIDE))
-        shapes = self.shapes(edges)[:, :, 0].permute(2, 0, 1)
+        shapes = self.shapes(lines)[:, :, 0].permute(2, 0, 1)
         columns = self.column(edges.permute(2, 3, 0, 1).flatten(1, 2))[1][0]
         columns = columns.reshape(-1, lines.shape[0], self.column.hidden_size)
         steps = self.rightward(torch.cat([columns, shapes], 2))[0]

@@ -1,8 +1,9 @@
 """An endless stream of labelled training lines, in batches of one width."""
 
+import math
 import re
+from collections import defaultdict
 from collections.abc import Iterator
-from itertools import islice
 from random import Random
 from typing import NamedTuple
 
@@ -18,10 +19,10 @@ from recogniser.alphabet import UNKNOWN_WORD, label_of
 WRITERS = {"text": words.prose, "display": words.heading, "receipt": words.receipt_row}
 STYLES: tuple[fonts.Style, ...] = ("text", "display", "receipt")
 STYLE_SHARES = {"Latn": (36, 30, 34), "Deva": (62, 33, 5)}
-OTHER_STYLE_SHARES = (80, 11, 9)
+OTHER_STYLE_SHARES = (78, 11, 11)
 KINDS = {"readable": 92, "foreign": 4, "upside-down": 2.5, "clutter": 1.5}
 NON_LATIN = re.compile("[\u0600-\u1fff\u3000-\uabff]")
-POOL = 600
+WIDTH_RATIO, NARROWEST = 1.25, 1.9
 
 
 class Sample(NamedTuple):
@@ -35,10 +36,11 @@ def _write(rng: Random, script: str, kind: str) -> tuple[str, Ink | None, fonts.
     if kind == "foreign":
         source = rng.choice([s for s in READABLE + UNREADABLE if s not in (script, "Latn")])
     else:
-        source = "Latn" if rng.random() < (0.48 if script == "Deva" else 0.1) else script
+        source = "Latn" if rng.random() < (0.48 if script == "Deva" else 0.12) else script
     style = rng.choices(STYLES, STYLE_SHARES.get(source, OTHER_STYLE_SHARES))[0]
     writer = WRITERS[style] if rng.random() < 0.65 else words.line
-    text = (writer if kind == "readable" else words.heading)(rng, source, rng.randint(1, 26))
+    length = rng.randint(1, 55 if style == "text" and rng.random() < 0.12 else 24)
+    text = (writer if kind == "readable" else words.heading)(rng, source, length)
     spaced = source == "Latn" and style != "text" and rng.random() < 0.15
     tracking = rng.uniform(-0.04, 0.18) if spaced else 0
     return text, draw_ink(text, fonts.choose(rng, source, style), crops.EM, tracking), style
@@ -64,23 +66,19 @@ def batches(
     rng: Random, script: str, height: int, span: int
 ) -> Iterator[tuple[np.ndarray, list[str]]]:
     """Each batch is about `span` heights of line in all."""
-
-    def aspect(sample: Sample) -> float:
-        return sample.picture.shape[1] / sample.picture.shape[0]
-
-    stream = samples(rng, script)
-    while True:
-        groups: list[list[Sample]] = [[]]
-        for sample in sorted(islice(stream, POOL), key=aspect, reverse=True):
-            if groups[-1] and len(groups[-1]) * aspect(groups[-1][0]) >= span:
-                groups.append([])
-            groups[-1].append(sample)
-        for group in rng.sample(groups, len(groups)):
-            # Few distinct shapes, because PyTorch prepares its kernels afresh for each.
-            width = 12 * max(2, round(aspect(group[len(group) // 4]) * height / 12))
-            lines = np.ones((len(group), 1, height, width), np.float32)
-            for line, sample in zip(lines, group, strict=True):
-                own = round(aspect(sample) * height)
-                own = width if own > 0.87 * width else own
-                line[0, :, :own] = cv2.resize(sample.picture, (own, height))
-            yield lines, [sample.label for sample in group]
+    waiting: dict[int, list[Sample]] = defaultdict(list)
+    for sample in samples(rng, script):
+        aspect = sample.picture.shape[1] / sample.picture.shape[0]
+        # Lines are stretched to a few widths, because PyTorch prepares kernels afresh for each.
+        nearest = WIDTH_RATIO ** round(math.log(max(aspect, NARROWEST), WIDTH_RATIO))
+        width = round(nearest * height)
+        waiting[width].append(sample)
+        if (len(waiting[width]) + 0.5) * nearest < span:
+            continue
+        group = waiting.pop(width)
+        lines = np.ones((len(group), 1, height, width), np.float32)
+        for line, (picture, _) in zip(lines, group, strict=True):
+            own = round(picture.shape[1] / picture.shape[0] * height)
+            own = own if own * WIDTH_RATIO < width else width
+            line[0, :, :own] = cv2.resize(picture, (own, height))
+        yield lines, [label for _, label in group]

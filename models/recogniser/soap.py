@@ -7,7 +7,7 @@ import torch
 from torch import Tensor
 
 MOMENTUM, MEMORY = 0.9, 0.99
-REFRESH_EVERY = 25
+REFRESH_EVERY = 40
 
 
 def _axes(statistics: Tensor) -> Tensor:
@@ -30,24 +30,32 @@ class Soap(torch.optim.Optimizer):
                     block.sub_(change.reshape(block.shape), alpha=group["lr"])
 
 
+def _turn_axes(state: dict[str, Any]) -> None:
+    left, right = _axes(state["rows"]), _axes(state["columns"])
+    if "axes" in state:
+        old_left, old_right = state["axes"]
+        state["mean"] = left.T @ (old_left @ state["mean"] @ old_right.T) @ right
+    state["axes"] = left, right
+
+
+def _adam(state: dict[str, Any], gradient: Tensor) -> Tensor:
+    mean = state["mean"].lerp_(gradient, 1 - MOMENTUM) / (1 - MOMENTUM ** state["step"])
+    square = state["square"].lerp_(gradient.square(), 1 - MEMORY) / (1 - MEMORY ** state["step"])
+    return mean.div_(square.sqrt_().add_(1e-8)).clamp_(-2, 2)
+
+
 def _direction(state: dict[str, Any], gradient: Tensor) -> Tensor:
     rows, columns = gradient.shape
     if not state:
         state.update(step=0, mean=torch.zeros(rows, columns), square=torch.zeros(rows, columns))
         state.update(rows=torch.zeros(rows, rows), columns=torch.zeros(columns, columns))
     step = state["step"] = state["step"] + 1
-    mean = state["mean"].lerp_(gradient, 1 - MOMENTUM) / (1 - MOMENTUM**step)
-
-    def normalised(mean: Tensor, gradient: Tensor) -> Tensor:
-        square = state["square"].lerp_(gradient.square(), 1 - MEMORY) / (1 - MEMORY**step)
-        return (mean / square.sqrt_().add_(1e-8)).clamp_(-2, 2)
-
     if columns == 1:
-        return normalised(mean, gradient)
+        return _adam(state, gradient)
     if step % 2:
         state["rows"].addmm_(gradient, gradient.T, beta=MEMORY)
         state["columns"].addmm_(gradient.T, gradient, beta=MEMORY)
     if step in (1, 5, 15) or step % REFRESH_EVERY == 0:
-        state["axes"] = _axes(state["rows"]), _axes(state["columns"])
+        _turn_axes(state)
     left, right = state["axes"]
-    return left @ normalised(left.T @ mean @ right, left.T @ gradient @ right) @ right.T
+    return left @ _adam(state, left.T @ gradient @ right) @ right.T

@@ -19,13 +19,13 @@ from recogniser.soap import Soap
 
 SPAN = 130
 WARM_UP = 40
-SAVE_EVERY = 250
+SAVE_EVERY = 100
 
 
 def make_optimiser(network: Recogniser, rate: float) -> Soap:
-    named = dict(network.named_parameters())
+    named = {name: part for name, part in network.named_parameters() if part.requires_grad}
     gates = [named.pop(name) for name in list(named) if ".weight_" in name]
-    kernels = [named.pop(name) for name in list(named) if name.startswith(("edges", "shapes"))]
+    kernels = [named.pop(name) for name in list(named) if name.startswith("shapes")]
     groups = [{"params": gates, "blocks": 4}, {"params": kernels, "lr": rate / 3}]
     return Soap([*groups, {"params": list(named.values())}], rate)
 
@@ -39,6 +39,12 @@ def ctc_loss(logits: Tensor, spellings: list[list[int]]) -> Tensor:
     return total / (2 * SPAN)
 
 
+def borrow_shapes(network: Recogniser, lender: Recogniser) -> None:
+    """Strokes and curves are common to all scripts. The last block fits one height only."""
+    shared = slice(None if network.height == lender.height else -1)
+    network.shapes[shared].load_state_dict(lender.shapes[shared].state_dict())
+
+
 def train(script: str, folder: Path, steps: int, rate: float) -> None:
     torch.manual_seed(0)
     network = load(script, folder)
@@ -47,6 +53,8 @@ def train(script: str, folder: Path, steps: int, rate: float) -> None:
     stream = batches(Random(f"{script} {done}"), script, network.height, SPAN)
     if network.memory.hidden_size > WIDEST:
         network = narrowed(network, (lines for lines, _ in islice(stream, 12)))
+    if not done and script != "Deva":
+        borrow_shapes(network, load("Deva", folder))
     network.to(memory_format=torch.channels_last)
     average = AveragedModel(network, multi_avg_fn=get_ema_multi_avg_fn(0.995), use_buffers=True)
     speller = Speller(network.symbols)
