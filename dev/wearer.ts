@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Stores } from '@/stores';
 import { ECHO_MS, withoutEcho } from '@/voice/echo';
+import type { Listener } from '@/voice/listener';
 
 import type { StandIns } from './standIns';
 import { appended } from './standIns/log';
@@ -10,7 +10,6 @@ const LOOK_EVERY_MS = 50;
 const QUIET_MS = ECHO_MS + 100;
 /** After this much quiet, the app is not about to listen. */
 const GIVE_UP_MS = 2000;
-const HEARING = { idle: 'idle', ringing: 'ringing', offhook: 'in_call' } as const;
 
 type Outcome = 'heard' | 'not-listening' | 'replaced';
 
@@ -23,8 +22,8 @@ interface WearerState {
 
 /** A practised wearer, who holds a phrase while the app would take it for its own echo. */
 export function createWearer(
-  { ports: { clock }, speaker, recogniser, phone }: StandIns,
-  stores: Stores,
+  { ports: { clock }, speaker, recogniser }: StandIns,
+  { meaningOf }: Listener,
 ) {
   const store = createStore<WearerState>(() => ({ waiting: null, heard: [] }));
   let lastSound = -Infinity;
@@ -43,9 +42,9 @@ export function createWearer(
 
   function cutsIn(phrase: string): boolean {
     // The utterance before the last may still be echoing.
-    const said = [speaker.said().slice(-2).join(' ')];
-    const state = HEARING[phone.getState().line];
-    return withoutEcho([phrase], said, stores.language.getState().chosen, state).length > 0;
+    const said = speaker.said().slice(-2);
+
+    return withoutEcho([phrase], said, meaningOf).length > 0;
   }
 
   function attempt(phrase: string, since: number): Outcome | null {

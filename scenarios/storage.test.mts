@@ -79,7 +79,7 @@ for (const [name, phrases] of Object.entries(WRITES)) {
     });
     const before = everything(w);
     await w.say(...phrases);
-    await w.heard(/could not be saved/);
+    await w.heard(/could not be saved|Nothing was deleted/);
     assert.deepEqual(everything(w), before);
     assert.deepEqual(everything(await wear({ disk: w.disk })), before);
   });

@@ -67,7 +67,8 @@ export function createChoices({
       ...option,
       means: [`script:${script}`],
       alsoOn: ['settings', 'modes', 'read'],
-      run: () => option.run().then(() => navigation.isOn(['modes', 'read']) && read.start()),
+      // Outside Settings, it is chosen for one reading only.
+      run: () => (navigation.isOn(['modes', 'read']) ? read.startIn(script) : option.run()),
     } satisfies Partial<Option>;
   }
 

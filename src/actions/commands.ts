@@ -1,9 +1,8 @@
 import type { Core } from '@/flows/core';
 import { render, type Translate } from '@/i18n';
-import { OUTSIDE_FORMS } from '@/navigation/screens';
+import { DICTATED_FORMS, OUTSIDE_FORMS } from '@/navigation/screens';
 import type { Command } from '@/voice/intents';
 import { sameWordsAs } from '@/voice/sameWords';
-import { understand } from '@/voice/understand';
 
 import type { Action } from './action';
 
@@ -36,14 +35,17 @@ export function createCommands(core: Core, all: () => Action[]) {
   function obey(alternatives: string[], addressed: boolean): void {
     // An unlikelier wording is worth trying only when there surely was a command.
     for (const heard of addressed ? alternatives : alternatives.slice(0, 1)) {
-      const command = understand(heard, stores.language.getState().chosen, listener.state());
+      const command = listener.meaningOf(heard);
       // While a list is read out, "stop" is about the list, not the mode.
       if ((command.intent === 'stop' || command.intent === 'pause') && speech.dropTopic('list'))
         return;
       const named = byLabel(heard);
-      if (named) return void named.run('');
-      const meant = byMeaning(command);
-      if (meant) return void meant.run(command.arg ?? '');
+      const action = named ?? byMeaning(command);
+      if (action) {
+        // Someone who turns a form's page by voice will answer its next question by voice.
+        stores.draft.setState({ typing: false });
+        return void action.run(named ? '' : (command.arg ?? ''));
+      }
       if (
         !['none', 'yes', 'no'].includes(command.intent) &&
         (addressed || listener.state() === 'idle')
@@ -79,8 +81,7 @@ export function createCommands(core: Core, all: () => Action[]) {
       if (dialogue.isActive()) return;
       if (stores.hearing.getState().attentive) return listener.cancel();
       if (!listener.canHear() && !(await hearing.repair())) return;
-      if (navigation.isOn(['welcome', 'contact', 'personName']) && listener.state() === 'idle')
-        return forms.dictate();
+      if (navigation.isOn(DICTATED_FORMS) && listener.state() === 'idle') return forms.dictate();
       const heard = await listener.next();
       if (Array.isArray(heard)) obey(heard, true);
       else if (heard === 'silence') void speech.say(t('dialogue.unheard'));

@@ -2,6 +2,7 @@ import type { Core } from '@/flows/core';
 import { linkSentences } from '@/flows/linkNews';
 import {
   ALL_SCREENS,
+  DICTATED_FORMS,
   FORM_SCREENS,
   OUTSIDE_FORMS,
   type Screen,
@@ -138,6 +139,13 @@ export function createGeneralActions(core: Core) {
       when: () => !isPaging(),
       means: ['save'],
       run: forms.submit,
+    },
+    dictate: {
+      label: 'actions.tryAgain',
+      icon: 'mic',
+      on: DICTATED_FORMS,
+      means: ['try_again', 'resume'],
+      run: forms.dictate,
     },
   } satisfies Record<string, Action>;
 }

@@ -7,6 +7,8 @@ import { FONT_FILES } from '@/theme/fonts';
 import { PALETTES } from '@/theme/palettes';
 import { PaletteContext } from '@/theme/styles';
 
+export { BrokenScreen as ErrorBoundary } from '@/components/shell/BrokenScreen';
+
 export default function RootLayout() {
   const [loaded, error] = useFonts({ ...FONT_FILES, ...Ionicons.font });
   const { theme } = useLive('settings');

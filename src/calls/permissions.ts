@@ -15,8 +15,9 @@ export function createCallPermissions({ ports: { permissions }, stores, speech, 
 
   async function request(kind: 'calls' | 'callerId' | 'notifications'): Promise<boolean> {
     if (await permissions.granted(kind)) return true;
+    // Behind a locked screen, Android would ask only much later.
+    if (!stores.system.getState().focused) return false;
     await speech.say(t(`permissions.${kind}`));
-    // Android can only ask while the app is on screen.
     const granted = await permissions.request(kind).catch(() => false);
     await refresh();
     return granted;

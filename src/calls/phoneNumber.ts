@@ -34,6 +34,11 @@ export function localDigits(e164: string, region: Region): string {
   return number?.country === region ? number.nationalNumber : e164;
 }
 
+/** India's helplines, such as 139, 181 and 14567. */
+export function isHelpline(digits: string): boolean {
+  return /^1\d{2,5}$/.test(digits);
+}
+
 export function isEmergency(digits: string): boolean {
   return EMERGENCY_NUMBERS.includes(digits);
 }

@@ -14,7 +14,6 @@ export function editEndpoint({ stores, speech, t, forms, navigation }: FlowParts
       navigation.go('settings');
     },
   });
-  // No recogniser spells an address well enough to send pictures to it.
   forms.toKeyboard();
   void speech.say(t('endpoint.ask'), { topic: 'form' });
 }

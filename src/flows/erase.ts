@@ -12,10 +12,12 @@ export async function eraseEverything(
     }))
   )
     return;
+  const mode = switchboard.active();
   switchboard.end();
   // Put in words now: afterwards the app no longer knows the wearer's language.
   const farewell = { text: t('erase.done'), language: speech.language() };
-  if (!(await stores.vault.erase())) return;
+  if (!(await stores.vault.erase()))
+    return void speech.say([mode && t('modes.off', { mode: t(`screens.${mode}`) })]);
   speech.hush();
   void speech.say(farewell.text, { language: farewell.language });
   await registration.start();

@@ -1,3 +1,5 @@
+import { warmUp } from '@/voice/understand';
+
 import type { FlowParts } from './parts';
 
 export type HearingSetup = ReturnType<typeof createHearingSetup>;
@@ -39,13 +41,14 @@ export function createHearingSetup({
 
   async function checkLanguage(): Promise<void> {
     const { chosen } = stores.language.getState();
+    warmUp(chosen);
     if (status() === 'denied' || microphone.heardLanguage() === chosen) return;
     if (microphone.couldGoOnline() && (await offerOnline('voice.onlineNeeded'))) return;
+    void microphone.fetchLanguagePack();
     const fallback = microphone.heardLanguage();
     if (fallback)
       return void speech.say(t('voice.fallback', { language: t(`languages.${fallback}`) }));
     void speech.say([t('voice.useButtons'), t('voice.unavailable')], { topic: 'hearing' });
-    void microphone.fetchLanguagePack();
   }
 
   return {

@@ -25,6 +25,11 @@ export function createHistoryBrowser({
     return items()[Math.max(0, cursor())];
   }
 
+  navigation.events.on('arrived', (screen) => {
+    if (screen !== 'history' && screen !== 'savedReading')
+      stores.historyCursor.setState({ id: null });
+  });
+
   return {
     move(by: 1 | -1): void {
       if (!current()) return;

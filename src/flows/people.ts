@@ -1,4 +1,4 @@
-import { checkNewName } from '@/forms/checks';
+import { checkNewName, findNamesake } from '@/forms/checks';
 import { recognisable } from '@/modes/faces';
 import { identify } from '@/modes/faces/matching';
 import { takePortraits } from '@/modes/faces/portraits';
@@ -21,11 +21,15 @@ export function createPeople(parts: FlowParts, startFaces: () => void) {
   }
 
   function askName(person: FacePerson, leave: () => void): void {
-    const others = () => stores.people.all().filter(({ id }) => id !== person.id);
+    const isNew = !person.name;
+    // Someone whom only an older model knew is enrolled again under the same name.
+    const others = () =>
+      (isNew ? recognisable(parts) : stores.people.all()).filter(({ id }) => id !== person.id);
+    const idFor = (name: string) => findNamesake(name, stores.people.all())?.id ?? person.id;
     forms.open({
       screen: 'personName',
       values: { name: person.name },
-      recordId: person.name ? person.id : undefined,
+      recordId: isNew ? undefined : person.id,
       fields: [
         {
           id: 'name',
@@ -34,7 +38,7 @@ export function createPeople(parts: FlowParts, startFaces: () => void) {
         },
       ],
       leave,
-      save: ({ name }) => save({ ...person, name }, leave),
+      save: ({ name }) => save({ ...person, id: idFor(name), name }, leave),
     });
     void forms.dictate();
   }

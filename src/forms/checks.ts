@@ -17,12 +17,14 @@ export function checkName(text: string, longest: number): Checked {
   return { value };
 }
 
+export function findNamesake<T extends { name: string }>(name: string, among: T[]): T | undefined {
+  return among.find((other) => other.name.toLowerCase() === name.toLowerCase());
+}
+
 /** Two alike could not be told apart by voice. */
 export function checkNewName(text: string, longest: number, others: { name: string }[]): Checked {
   const checked = checkName(text, longest);
-  const twin =
-    'value' in checked &&
-    others.find(({ name }) => name.toLowerCase() === checked.value.toLowerCase());
+  const twin = 'value' in checked && findNamesake(checked.value, others);
   return twin ? { error: (t) => t('form.nameTaken', { name: twin.name }) } : checked;
 }
 

@@ -1,3 +1,5 @@
+import anyAscii from 'any-ascii';
+
 import { localDigits, toE164 } from '@/calls/phoneNumber';
 import { type MessageKey, render } from '@/i18n';
 import { LANGUAGE_CODES, languageOf, LANGUAGES } from '@/i18n/languages';
@@ -23,9 +25,12 @@ export interface Field {
 /** Each keeps what the field already holds. */
 const KEEPING: Intent[] = ['skip', 'next_line', 'save', 'yes'];
 
-/** Whether more digits could still make it a number: ten, after any 0 or 91. */
+/** The sign, or the word as any of the scripts spells it. */
+const PLUS = /\+|\bpi?l[au]?s/i;
+
+/** Whether more digits could still make it a number: ten, after any 0 or country code. */
 function isUnfinished(digits: string): boolean {
-  return digits.replace(/^(0091|91|0)/, '').length < 10;
+  return digits.replace(/^(\+91|\+\d{0,3}|0091|91|0)/, '').length < 10;
 }
 
 /** How one field is asked for, and what is made of the answer. */
@@ -38,7 +43,7 @@ export function inquiryFor(
   const { region, values } = stores.draft.getState();
   const held = values[field.id] ?? '';
   const unheard = { error: t('dialogue.unheard') };
-  let digits = '';
+  let pieces: string[] = [];
 
   function readBack(value: string): string {
     if (field.id === 'phone') return digitByDigit(localDigits(value, region));
@@ -55,12 +60,16 @@ export function inquiryFor(
 
   function judgePiece(piece: string): Verdict {
     // A whole number said after a false start stands alone.
-    digits = toE164(piece, region) && !toE164(digits + piece, region) ? piece : digits + piece;
+    const afresh =
+      piece.startsWith('+') || (toE164(piece, region) && !toE164(pieces.join('') + piece, region));
+    pieces = afresh ? [piece] : [...pieces, piece];
+    const digits = pieces.join('');
     if (toE164(digits, region) || !isUnfinished(digits)) return verdictOn(digits);
     return { more: t('dialogue.goOn', { digits: digitByDigit(piece) }) };
   }
 
   function judge(alternatives: string[] | null): Verdict {
+    const digits = pieces.join('');
     if (!alternatives) return digits ? verdictOn(digits) : unheard;
     const [answer, command] = (['confirm', 'idle'] as const).map((state) =>
       understand(alternatives[0], language(), state),
@@ -71,22 +80,26 @@ export function inquiryFor(
       return command.intent === 'language' ? verdictOn(command.arg) : unheard;
     if (field.id === 'name')
       return answer.intent === 'no' ? unheard : verdictOn(spokenName(alternatives[0], language()));
+    if (command.intent === 'undo' && pieces.length > 1) {
+      pieces.pop();
+      return { more: t('dialogue.goOn', { digits: digitByDigit(pieces.join('')) }) };
+    }
     const piece = alternatives.map((text) => spokenDigits(text, language())).find(Boolean);
-    return piece ? judgePiece(piece) : unheard;
+    return piece ? judgePiece(PLUS.test(anyAscii(alternatives[0])) ? `+${piece}` : piece) : unheard;
   }
 
   function pose(): Promise<unknown> {
-    digits = '';
+    pieces = [];
     if (field.id !== 'language')
       return speech.say([t(field.question), held !== '' && t('dialogue.skipToKeep')], { signal });
-    const asked = speech.say(t(field.question), { signal });
+    // The question comes last, since an answer given during the list would be taken for its echo.
     const offers = LANGUAGE_CODES.map((code) =>
       speech.say(LANGUAGES[code][speech.hasVoice(code) ? 'ownName' : 'englishName'], {
         language: code,
         signal,
       }),
     );
-    return Promise.all([asked, ...offers]);
+    return Promise.all([...offers, speech.say(t(field.question), { signal })]);
   }
 
   return { pose, judge, signal };

@@ -48,7 +48,8 @@ export function createForms(parts: Basics & { navigation: Navigation; dialogue: 
 
   async function dictate(): Promise<void> {
     const field = form?.fields[draft().step];
-    if (!field) return;
+    // No recogniser spells an address well enough to send pictures to it.
+    if (!field || field.id === 'address' || stores.call.getState().phase !== 'idle') return;
     stopDictation();
     const { signal } = (dictation = new AbortController());
     stores.draft.setState({ typing: false });
@@ -133,7 +134,9 @@ export function createForms(parts: Basics & { navigation: Navigation; dialogue: 
   }
 
   // Talk on a call must not end up in the form.
-  stores.call.subscribe(stopDictation);
+  stores.call.subscribe(({ phase }) =>
+    phase === 'idle' && !draft().typing ? dictate() : stopDictation(),
+  );
 
   return {
     dictate,

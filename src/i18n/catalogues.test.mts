@@ -185,8 +185,9 @@ for (const language of LANGUAGE_CODES) {
       assert.deepEqual(reworded, []);
     });
 
-    it('includes a word for skip, which has no button', () => {
+    it('includes words for skip and keyboard, which have no button', () => {
       assert.ok(offeredBy('dialogue.skipToKeep').includes('skip'));
+      assert.ok(offeredBy('dialogue.help').includes('keyboard'));
     });
 
     // English needs no case ending on a name, so its help describes these instead of quoting them.

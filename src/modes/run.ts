@@ -73,13 +73,18 @@ export function createRun(
       stores.history.record(kind, content, localeOf(speech.language()));
     },
 
-    /** Studies picture after picture, until `study` returns true or the mode ends. */
-    async watch(study: (picture: Picture) => Promise<boolean | void>): Promise<void> {
+    /** Studies picture after picture, until `study` returns true or the mode ends. `onBlind` is called
+     * whenever it cannot look: in the dark, in a pause or during a call. */
+    async watch(
+      study: (picture: Picture) => Promise<boolean | void>,
+      onBlind?: () => void,
+    ): Promise<void> {
       for (let done: boolean | void = false; !done;) {
         const paced = pause(FRAME_MS);
         const taken = await picture();
         if (isResting()) {
-          while (isResting()) await pause(FRAME_MS);
+          speech.dropTopic('seen');
+          for (; isResting(); await pause(FRAME_MS)) onBlind?.();
           camera.discard();
           continue;
         }
@@ -89,7 +94,8 @@ export function createRun(
           if (dark) show(taken);
           if (dark && !wasDark) void say(t('camera.dark'), { topic: 'trouble' });
           wasDark = dark;
-          if (!dark) done = await study(taken);
+          if (dark) onBlind?.();
+          else done = await study(taken);
         } catch {
           trouble('camera.unusable');
         }

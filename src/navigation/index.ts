@@ -2,6 +2,7 @@ import { createNanoEvents } from 'nanoevents';
 import { createStore } from 'zustand/vanilla';
 
 import type { Basics } from '@/speech';
+import { isReadAloud } from '@/stores';
 
 import type { Screen } from './screens';
 
@@ -22,9 +23,9 @@ export function createNavigation({ stores, speech, t }: Basics) {
     go(screen: Screen): void {
       if (screen === current()) return;
       store.setState({ screen });
-      const { screenReader, focused } = stores.system.getState();
+
       // A screen reader speaks the heading itself when focus moves there.
-      if (!(screenReader && focused)) void speech.say(t(`screens.${screen}`), { topic: 'title' });
+      if (!isReadAloud(stores)) void speech.say(t(`screens.${screen}`), { topic: 'title' });
       events.emit('arrived', screen);
     },
 

@@ -46,6 +46,7 @@ export type Screen = keyof typeof SCREENS;
 
 export const ALL_SCREENS = Object.keys(SCREENS) as Screen[];
 export const FORM_SCREENS = ALL_SCREENS.filter((screen) => 'form' in SCREENS[screen]);
+export const DICTATED_FORMS = FORM_SCREENS.filter((screen) => screen !== 'endpoint');
 export const OUTSIDE_FORMS = ALL_SCREENS.filter((screen) => !FORM_SCREENS.includes(screen));
 
 /** Screens that need nothing started first, so a link or the browser's history may open them. */

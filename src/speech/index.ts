@@ -1,3 +1,4 @@
+import anyAscii from 'any-ascii';
 import type { i18n } from 'i18next';
 
 import type { Translate } from '@/i18n';
@@ -69,6 +70,13 @@ export function createSpeech({ clock, speaker, pulse }: Ports, stores: Stores, i
     );
   }
 
+  /** A name in a script with no voice is still recognisable in Latin letters. A page is not. */
+  function speakable(utterance: Utterance): Utterance {
+    return hasVoice(utterance.language)
+      ? utterance
+      : { text: anyAscii(utterance.text), language: 'en' };
+  }
+
   /** Says sentences in order, as one item. Resolves true once all have been said. */
   function say(
     sentences: string | (string | false | null)[],
@@ -79,6 +87,7 @@ export function createSpeech({ clock, speaker, pulse }: Ports, stores: Stores, i
       .flatMap((sentence) =>
         sentence ? toUtterances(sentence, options.language ?? language()) : [],
       )
+      .map((utterance) => (options.language ? utterance : speakable(utterance)))
       .flatMap((utterance) => [...missingVoiceNotice(utterance.language), utterance]);
     return queue.add(utterances, {
       freshMs: options.priority ? Infinity : REPLY_FRESH_MS,
@@ -91,6 +100,7 @@ export function createSpeech({ clock, speaker, pulse }: Ports, stores: Stores, i
     say,
     language,
     hasVoice,
+    mentionMissingVoicesAgain: () => missingSaidAt.clear(),
     holdMode: queue.holdMode,
     hush: queue.hush,
     dropTopic: queue.dropTopic,

@@ -83,6 +83,7 @@ export function createSpeechQueue({ clock, speaker, rate, onStart, onEnd }: Queu
       overdue = outcome === 'overdue';
       lastFinished = item;
       item.utterances.shift();
+      if (item.priority === 'reply') item.staleAt = Infinity;
       if (!item.utterances.length) {
         items = items.filter((other) => other !== item);
         item.settle(true);

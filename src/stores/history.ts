@@ -9,6 +9,8 @@ const READINGS = 20;
 const DETECTIONS = 100;
 /** A batch costs two writes: one to add and one to trim. */
 const BATCH_MS = 3000;
+/** Each failed write is spoken, which must not follow every obstacle. */
+const AFTER_FAILURE_MS = 600_000;
 
 function newestFirst(a: HistoryItem, b: HistoryItem): number {
   return a.createdAt < b.createdAt ? 1 : -1;
@@ -33,7 +35,8 @@ export function createHistory(
 
   async function flush(): Promise<void> {
     const items = takeWaiting();
-    if (!items.length || !(await list.put(...items))) return;
+    if (!items.length) return;
+    if (!(await list.put(...items))) return batch.set(AFTER_FAILURE_MS, flush);
     // Capped apart, so that detections never push out a reading.
     const readings = list.all().filter(({ kind }) => kind === 'text');
     const detections = list.all().filter(({ kind }) => kind !== 'text');

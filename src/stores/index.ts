@@ -70,3 +70,9 @@ export function createStores(ports: Pick<Ports, 'storage' | 'clock' | 'newId'>) 
     })),
   };
 }
+
+/** Whether a screen reader is speaking the app's labels, which the microphone hears too. */
+export function isReadAloud({ system }: Stores): boolean {
+  const { screenReader, focused } = system.getState();
+  return screenReader && focused;
+}

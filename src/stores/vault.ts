@@ -6,7 +6,7 @@ import type { Ports } from '@/ports';
 const PREFIX = 'myna:';
 const FORMAT = 1;
 
-type StorageTrouble = 'damaged' | 'unreadable' | 'unsaved';
+type StorageTrouble = 'damaged' | 'unreadable' | 'unsaved' | 'unerased';
 
 interface Change {
   put?: [key: string, data: unknown][];
@@ -111,7 +111,7 @@ export function createVault({ storage, newId }: Pick<Ports, 'storage' | 'newId'>
 
     /** Waits for writes under way. Those asked for meanwhile are dropped. */
     erase: () =>
-      inTurn('unsaved', async () => {
+      inTurn('unerased', async () => {
         const keys = await keysUnder(PREFIX);
         if (keys.length) await storage.multiRemove(keys);
         erasures++;

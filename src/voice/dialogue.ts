@@ -1,6 +1,8 @@
 import { type Phrase, render } from '@/i18n';
 import type { Basics } from '@/speech';
+import { isReadAloud } from '@/stores';
 
+import { wordsOf } from './grammar/text';
 import type { Intent } from './intents';
 import type { Listener } from './listener';
 import { sameWordsAs } from './sameWords';
@@ -37,8 +39,18 @@ export function createDialogue({ ports, stores, speech, t }: Basics, listener: L
 
   function intentOf([likeliest]: string[]): Intent {
     const yesButton = stores.question.getState().open?.yes;
-    if (yesButton && sameWordsAs(likeliest)(render(yesButton, t))) return 'yes';
+    const wasSaid = sameWordsAs(likeliest);
+    if (yesButton && wasSaid(render(yesButton, t)) && !wasSaid(t('actions.yes')))
+      return isReadAloud(stores) ? 'none' : 'yes';
     return understand(likeliest, stores.language.getState().chosen, 'confirm').intent;
+  }
+
+  /** People say "okay" without thinking, which must not be enough to delete anything. */
+  function isFirmEnough([likeliest]: string[]): boolean {
+    const { open: question } = stores.question.getState();
+    if (!question?.destructive) return true;
+    const plainWords = ['yes', t('actions.yes'), render(question.yes, t)];
+    return [likeliest, ...wordsOf(likeliest)].some((part) => plainWords.some(sameWordsAs(part)));
   }
 
   /** Listens for one answer, dealing with "help" and "repeat" on the way. */
@@ -61,12 +73,16 @@ export function createDialogue({ ports, stores, speech, t }: Basics, listener: L
     question: string[],
     signal: AbortSignal,
   ): Promise<boolean | null | Exit> {
+    let agreedOnce = false;
     for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
       const sentences = attempt ? [...question, t('dialogue.yesOrNo')] : question;
       const heard = await hear(() => speech.say(sentences, { signal }), signal);
       if (typeof heard === 'string') return heard;
-      const intent = heard && intentOf(heard);
-      if (intent === 'yes' || intent === 'no') return intent === 'yes';
+      if (!heard) continue;
+      const intent = intentOf(heard);
+      if (intent === 'no') return false;
+      if (intent === 'yes' && (agreedOnce || isFirmEnough(heard))) return true;
+      agreedOnce = intent === 'yes';
     }
     return null;
   }
@@ -140,8 +156,10 @@ export function createDialogue({ ports, stores, speech, t }: Basics, listener: L
         signal?.addEventListener('abort', withdraw);
         stores.question.setState({ open: { text, yes, destructive, answer } });
         void hearYesOrNo([render(text, t)], asking.signal).then((heard) => {
-          if (asking.signal.aborted || heard === 'unavailable' || heard === 'keyboard') return;
-          if (typeof heard === 'boolean') answer(heard);
+          if (asking.signal.aborted || heard === 'keyboard') return;
+          if (heard === 'unavailable')
+            void speech.say(t('voice.useButtons'), { signal: asking.signal });
+          else if (typeof heard === 'boolean') answer(heard);
           else lapse();
         });
       });

@@ -4,8 +4,9 @@ import type { Basics } from '@/speech';
 import { createAlarm } from '@/time/alarm';
 
 import { ECHO_MS, withoutEcho } from './echo';
-import type { HearingState } from './intents';
+import type { Command, HearingState } from './intents';
 import type { Microphone } from './microphone';
+import { understand } from './understand';
 
 const PATIENCE_MS = 10_000;
 const CALL_STATES = { idle: 'idle', ringing: 'ringing', active: 'in_call' } as const;
@@ -23,10 +24,17 @@ export function createListener({ ports, stores, speech }: Basics, microphone: Mi
   const canHear = () => !['denied', 'unavailable'].includes(stores.hearing.getState().status);
   const bePatient = () => settle && patience.set(PATIENCE_MS, () => settle?.('silence'));
 
+  /** What a phrase commands just now. "No" commands only while a call is about to be placed. */
+  function meaningOf(heard: string): Command {
+    const { chosen } = stores.language.getState();
+    const answer = stores.dialling.getState().party && understand(heard, chosen, 'confirm');
+    return answer?.intent === 'no' ? answer : understand(heard, chosen, state());
+  }
+
   microphone.events.on('began', bePatient);
   microphone.events.on('heard', (alternatives, beganAt) => {
     const said = speech.saidSince(beganAt - ECHO_MS);
-    const fromWearer = withoutEcho(alternatives, said, stores.language.getState().chosen, state());
+    const fromWearer = withoutEcho(alternatives, said, meaningOf);
     if (!fromWearer.length) return;
     if (settle) settle(fromWearer);
     else events.emit('phrase', fromWearer);
@@ -37,6 +45,7 @@ export function createListener({ ports, stores, speech }: Basics, microphone: Mi
     events,
     canHear,
     state,
+    meaningOf,
 
     /** Waits for one phrase, with the mode's speech held meanwhile. */
     next(signal?: AbortSignal): Promise<Heard> {

@@ -49,7 +49,9 @@ export function createMicrophone({ ports, stores, speech, t }: Basics) {
   function sync(): void {
     stores.hearing.setState({ status: status() });
     const expected =
-      stores.hearing.getState().attentive || stores.call.getState().phase === 'ringing';
+      stores.hearing.getState().attentive ||
+      stores.call.getState().phase === 'ringing' ||
+      stores.dialling.getState().party;
     const wanted = allowed && (expected || status() === 'always') ? plan() : null;
     if (running === 'stopping') return;
     if (running) {
@@ -102,6 +104,7 @@ export function createMicrophone({ ports, stores, speech, t }: Basics) {
   });
   stores.language.subscribe(sync);
   stores.settings.subscribe(sync);
+  stores.dialling.subscribe(sync);
   stores.call.subscribe(({ phase }) => {
     lost &&= phase !== 'idle';
     sync();
@@ -128,6 +131,8 @@ export function createMicrophone({ ports, stores, speech, t }: Basics) {
       if (attentive && beganAt !== null) stop();
       sync();
     },
+
+    isMidPhrase: () => beganAt !== null,
 
     /** The language that commands are recognised in. */
     heardLanguage: () => languageOf(plan()?.locale ?? ''),

@@ -32,7 +32,12 @@ export function Shell() {
       <SafeAreaView style={[styles.fill, { direction }]}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={styles.fill}>
-            <View style={styles.fill} aria-hidden={covered} {...{ inert: covered }}>
+            <View
+              style={styles.fill}
+              collapsable={false}
+              aria-hidden={covered}
+              {...{ inert: covered }}
+            >
               <Stack
                 screenOptions={{ headerShown: false, animation, contentStyle: styles.ground }}
               />

@@ -1,4 +1,5 @@
 import { type Phrase, render, type Translate } from '@/i18n';
+import type { Picture } from '@/ports/vision';
 import type { Basics } from '@/speech';
 import type { FacePerson } from '@/stores/records';
 
@@ -21,13 +22,13 @@ export function recognisable({ ports, stores }: Pick<Basics, 'ports' | 'stores'>
 
 async function watchFaces(parts: Basics, run: Run): Promise<void> {
   const { ports, stores, t } = parts;
-  const hasChanged = createCompanyTracker();
-  let first = true;
+  let hasChanged = createCompanyTracker();
+  let mustSpeak = true;
   let toldNoModel = false;
 
   if (recognisable(parts).length < stores.people.all().length) void run.say(t('faces.outdated'));
-  await run.prepare('faces');
-  await run.watch(async (picture) => {
+
+  async function study(picture: Picture): Promise<void> {
     const faces = [...(await run.guard(ports.vision.findFaces(picture)))].sort(
       (a, b) => a.box[0] - b.box[0],
     );
@@ -44,8 +45,8 @@ async function watchFaces(parts: Basics, run: Run): Promise<void> {
     run.show(picture, canName ? seen : faces.map(({ box }) => ({ box })));
 
     if (stores.mode.getState().paused) return;
-    if (!hasChanged(seen.map(({ identity }) => identity)) && !first) return;
-    first = false;
+    if (!hasChanged(seen.map(({ identity }) => identity)) && !mustSpeak) return;
+    mustSpeak = false;
     const full = stores.settings.getState().verbosity === 'full';
     const names = (canName ? seen : []).map(({ box, label }) => {
       const thing = render(label, t);
@@ -57,6 +58,12 @@ async function watchFaces(parts: Basics, run: Run): Promise<void> {
     );
     toldNoModel ||= !canName;
     if (names.length) run.record('face', names.join(', '));
+  }
+
+  await run.prepare('faces');
+  await run.watch(study, () => {
+    hasChanged = createCompanyTracker();
+    mustSpeak = true;
   });
 }
 

@@ -18,9 +18,8 @@ const AIM_MS = 1200;
 
 type Parts = RunParts & { remote: Remote; dialogue: Dialogue; player: Player };
 
-async function read(parts: Parts, run: Run): Promise<void> {
+async function read(parts: Parts, run: Run, chosen: Script | 'auto'): Promise<void> {
   const { ports, stores, t, camera, player } = parts;
-  const chosen = stores.settings.getState().readingScript;
 
   let lastAdvice: MessageKey[] = [];
 
@@ -29,20 +28,30 @@ async function read(parts: Parts, run: Run): Promise<void> {
     nextLine: () => Promise<ReadingLine | null | undefined>,
   ): Promise<void> {
     const language = languageFor(script, stores.language.getState().chosen);
+    const lines: ReadingLine[] = [];
+
+    function save(): void {
+      const text = lines.map((line) => line.text).join('\n');
+      const doubts = lines.map(({ doubtful, unclearNumbers }) => ({ doubtful, unclearNumbers }));
+      if (text) stores.history.record('text', text, localeOf(language), doubts);
+      run.signal.removeEventListener('abort', save);
+    }
+
+    run.signal.addEventListener('abort', save);
     player.open(language);
-    for (let line; (line = await run.guard(nextLine()));) player.add(line);
+    for (let line; (line = await run.guard(nextLine()));) {
+      lines.push(line);
+      player.add(line);
+    }
     player.finish();
-    const { lines } = stores.reading.getState();
-    const text = lines.map((line) => line.text).join('\n');
-    const doubts = lines.map(({ doubtful, unclearNumbers }) => ({ doubtful, unclearNumbers }));
-    if (text) stores.history.record('text', text, localeOf(language), doubts);
-    else void run.say(t('read.noText'));
+    save();
+    if (!lines.length) void run.say(t('read.noText'));
   }
 
   /** False when the matter is settled without the phone's own recogniser. */
   async function phoneMayRead(picture: Picture, script: Script): Promise<boolean> {
     if (isAlwaysOnPhone(script)) return true;
-    const outcome = await readOtherScript(parts, run, picture, script);
+    const outcome = await readOtherScript(parts, run, picture, script, script === chosen);
     if (outcome === 'phone') return true;
     if (outcome === 'nobody') void run.say(t('read.tryAgain'));
     else {
@@ -92,5 +101,7 @@ async function read(parts: Parts, run: Run): Promise<void> {
 }
 
 export function createRead(parts: Parts, switchboard: Switchboard) {
-  return { start: () => switchboard.start('read', (run) => read(parts, run)) };
+  const startIn = (script: Script | 'auto') =>
+    switchboard.start('read', (run) => read(parts, run, script));
+  return { startIn, start: () => startIn(parts.stores.settings.getState().readingScript) };
 }

@@ -18,6 +18,7 @@ export async function readOtherScript(
   run: Run,
   picture: Picture,
   script: Script,
+  wasChosen: boolean,
 ): Promise<{ text: string } | 'phone' | 'nobody'> {
   const settings = () => stores.settings.getState();
   const ask = (key: 'read.sendQuestion' | 'read.phoneQuestion') =>
@@ -27,7 +28,7 @@ export async function readOtherScript(
 
   let failure: RemoteFailure | null = remote.hindrance();
   if (!failure) {
-    const maySend = settings().readingScript === script || (await ask('read.sendQuestion'));
+    const maySend = wasChosen || (await ask('read.sendQuestion'));
     if (maySend === null) return 'nobody';
     if (maySend) {
       void run.say(t('read.sending'));

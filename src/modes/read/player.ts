@@ -60,6 +60,7 @@ export function createPlayer({ ports: { clock }, stores, speech, t }: Basics) {
   return {
     open(textLanguage: Language): void {
       speaking.abort();
+      speech.mentionMissingVoicesAgain();
       language = textLanguage;
       complete = false;
       stores.reading.setState({ ...NO_READING, status: 'playing' });

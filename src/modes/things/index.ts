@@ -47,13 +47,15 @@ function createSession(parts: Parts, run: Run) {
   }
 
   function quieten(): void {
+    describeWanted = false;
     announce([]);
     speech.dropTopic('seen');
   }
 
   return {
     money,
-    study,
+    // A request to describe is about this moment, so a later picture must not be sent for it.
+    watch: () => run.watch(study, () => (describeWanted = false)),
 
     describe(): void {
       describeWanted = true;
@@ -88,10 +90,10 @@ export function createThings(parts: Parts, switchboard: Switchboard) {
 
   function start(): void {
     switchboard.start('things', async (run) => {
-      const { study } = (session = createSession(parts, run));
+      const { watch } = (session = createSession(parts, run));
       run.signal.addEventListener('abort', () => (session = null));
       await run.prepare('things');
-      await run.watch(study);
+      await watch();
     });
   }
 

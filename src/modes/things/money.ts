@@ -15,11 +15,14 @@ export function sumOf(notes: number[]): number {
 }
 
 /** Speaks banknotes, and adds them up while the errand is to count. */
-export function createMoney({ ports, stores, t }: Basics, run: Run) {
+export function createMoney({ ports, stores, speech, t }: Basics, run: Run) {
   const idle = createAlarm(ports.clock);
   let track = createNoteTracker();
 
   const tell = (sentences: string | string[]) => void run.say(sentences, { priority: 'currency' });
+  /** Replaces what was still to be said of an earlier note. */
+  const tellOfNote = (sentences: string | string[], freshMs = Infinity) =>
+    void run.say(sentences, { priority: 'currency', topic: 'note', freshMs });
   const totalOf = (notes: number[]) => t('money.total', { total: sumOf(notes) });
   const setCounted = (notes: number[]) =>
     stores.mode.setState({ errand: { kind: 'count', notes } });
@@ -39,15 +42,19 @@ export function createMoney({ ports, stores, t }: Basics, run: Run) {
     const amount = t('money.note', { value });
     const notes = counted();
     run.record('currency', amount);
-    if (!notes)
-      return void run.say(amount, { priority: 'currency', topic: 'note', freshMs: VALUE_FRESH_MS });
+    if (!notes) return tellOfNote(amount, VALUE_FRESH_MS);
+    speech.dropTopic('next-note');
     // With no gap, this may be the same note read another way.
-    if (!afterGap) return tell([amount, t('money.notCounted')]);
+    if (!afterGap) return tellOfNote([amount, t('money.notCounted')]);
     setCounted([...notes, value]);
-    tell([amount, totalOf([...notes, value])]);
+    tellOfNote([amount, totalOf([...notes, value])]);
   }
 
-  run.signal.addEventListener('abort', idle.clear);
+  run.signal.addEventListener('abort', () => {
+    const notes = counted();
+    idle.clear();
+    if (notes?.length) void speech.say(totalOf(notes));
+  });
 
   return {
     sayTotal,
@@ -57,14 +64,9 @@ export function createMoney({ ports, stores, t }: Basics, run: Run) {
       const news = track(view);
       if (news) idle.clear();
       if (news?.kind === 'note') onNote(news.value, news.afterGap);
-      if (news?.kind === 'unclear')
-        void run.say(t('money.unclear'), {
-          priority: 'currency',
-          topic: 'note',
-          freshMs: VALUE_FRESH_MS,
-        });
+      if (news?.kind === 'unclear') tellOfNote(t('money.unclear'), VALUE_FRESH_MS);
       if (news?.kind === 'gone' && counted()) {
-        tell(t('money.next'));
+        void run.say(t('money.next'), { priority: 'currency', topic: 'next-note' });
         idle.set(TOTAL_AFTER_MS, sayTotal);
       }
       return news?.kind === 'pending';

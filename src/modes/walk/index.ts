@@ -32,7 +32,7 @@ export function createWalk(
   async function walk(run: Run): Promise<void> {
     if (!stores.settings.getState().caneAdviceHeard) {
       void run
-        .say(t('walk.cane'))
+        .say([t('walk.cane'), t('walk.longPulse')])
         .then((heard) => heard && stores.settings.change({ caneAdviceHeard: true }));
     }
     let pingedAt = -Infinity;

@@ -8,7 +8,7 @@ test('100 and 250 cm are mid', () => {
 });
 
 test('5 s unreported, or 40 cm farther, is a new obstacle', () => {
-  const isNews = createObstacleTracker();
+  const { isNews } = createObstacleTracker();
   const reports = [
     [50, 0],
     [89, 1],

@@ -18,22 +18,25 @@ export function warnOfObstacles({
   link,
 }: RunParts): void {
   const shown = createAlarm(clock);
-  let isNews = createObstacleTracker();
+  const tracker = createObstacleTracker();
   let pulsedAt = -Infinity;
 
-  link.events.on('unplugged', () => (isNews = createObstacleTracker()));
+  link.events.on('unplugged', tracker.clear);
   link.events.on('obstacle', (report) => {
     const band = bandOf(report.cm);
     const name = `obstacles.${obstacleName(report.type)}` as const;
-    const news = isNews(report, clock.now());
-    if (band === 'near' && (news || clock.now() - pulsedAt >= PULSE_MS)) {
-      pulsedAt = clock.now();
+    const now = clock.now();
+    const news = tracker.isNews(report, now);
+    if (band === 'near' && (news || now - pulsedAt >= PULSE_MS)) {
+      pulsedAt = now;
       pulse();
     }
     shown.set(SHOWN_MS, () => stores.mode.setState({ obstacle: null }));
     if (!news) return;
     const warning = t('walk.obstacle', { name: t(name), band: t(`bands.${band}`) });
-    void speech.say(warning, { priority: band, topic: name, freshMs: FRESH_MS[band] });
+    void speech
+      .say(warning, { priority: band, topic: name, freshMs: FRESH_MS[band] })
+      .then((spoken) => spoken || tracker.untell(report, now));
     stores.mode.setState({ obstacle: { name, band } });
     stores.history.record('obstacle', warning, localeOf(speech.language()));
   });
