@@ -6,10 +6,11 @@ import { fromBinary, toBinary } from '@bufbuild/protobuf';
 import { ModelProtoSchema, type TensorProto, TensorProto_DataType } from 'onnx-buf';
 import writeFileAtomic from 'write-file-atomic';
 
-import { getWeights, ROOT, sha256, type WeightsSource } from './weights';
+import { ROOT } from '../lib/expo';
+import { getWeights, sha256, type WeightsSource } from './weights';
 
 /** The warp, network and calibration, as ONNX whose weights are offsets into dlib's file. */
-export const SKELETON = join(__dirname, 'skeleton.onnx');
+export const SKELETON = join(ROOT, 'scripts/faceModel/skeleton.onnx');
 
 interface FaceModelOptions extends WeightsSource {
   /** Where the model goes. */

@@ -1,16 +1,11 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
-import { PassThrough } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
-import { pipeline } from 'node:stream/promises';
 
-import { SingleBar } from 'cli-progress';
-import unbzip2 from 'unbzip2-stream';
-
+import { ROOT } from '../lib/expo';
 import { messageOf } from '../lib/tool';
+import { downloadBzip2 } from './download';
 
-export const ROOT = resolve(__dirname, '../..');
 export const WEIGHTS_FILE = 'dlib_face_recognition_resnet_model_v1.dat';
 
 const AUTHOR_URL = `https://github.com/davisking/dlib-models/raw/2a61575dd45d818271c085ff8cd747613a48f20d/${WEIGHTS_FILE}.bz2`;
@@ -37,7 +32,9 @@ export async function getWeights({
 }: WeightsSource): Promise<Buffer> {
   const file = models && resolve(ROOT, models, WEIGHTS_FILE);
   try {
-    const weights = await (file ? readFile(file) : download(url, timeoutMs));
+    const weights = await (file
+      ? readFile(file)
+      : downloadBzip2(url, { timeoutMs, mostBytes: SIZE }));
     if (weights.length !== SIZE) throw new Error(`it has ${weights.length} bytes, not ${SIZE}`);
     if (sha256(weights) !== SHA256) throw new Error('it was altered: its SHA-256 is wrong');
     return weights;
@@ -48,32 +45,4 @@ export async function getWeights({
       { cause },
     );
   }
-}
-
-async function download(url: string, timeoutMs: number): Promise<Buffer> {
-  const stop = new AbortController();
-  const silence = setTimeout(() => stop.abort(new Error('the server did not answer')), timeoutMs);
-  const bar = new SingleBar({
-    format: 'Downloading face weights {bar} {percentage}%',
-    noTTYOutput: true,
-  });
-  const chunks: Buffer[] = [];
-  try {
-    const response = await fetch(url, { signal: stop.signal });
-    if (!response.ok || !response.body) throw new Error(`the server answered ${response.status}`);
-    bar.start(Number(response.headers.get('content-length') ?? SIZE), 0);
-    let received = 0;
-    for await (const chunk of response.body) {
-      silence.refresh();
-      received += chunk.length;
-      if (received > SIZE) throw new Error('it is too long');
-      bar.update(received);
-      chunks.push(Buffer.from(chunk));
-    }
-  } finally {
-    clearTimeout(silence);
-    bar.stop();
-  }
-  // The unpacker is an old-style stream, which cannot be read by iteration.
-  return pipeline(chunks, unbzip2(), new PassThrough(), buffer);
 }
