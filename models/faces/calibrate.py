@@ -11,7 +11,7 @@ from faces.photos import Photo, locate_faces, open_session
 from faces.trials import held_out, measure
 
 SKELETON = Path(__file__).parents[2] / "scripts/faceModel/skeleton.onnx"
-MOST_STRANGERS_NAMED = {"india": 0.008, "known": 0.004}
+MOST_STRANGERS_NAMED = {"india": 0.006, "known": 0.004}
 
 
 def describe(photos: list[Photo], model: bytes) -> Faces:

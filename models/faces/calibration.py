@@ -12,6 +12,8 @@ import numpy as np
 from faces.graph import Graph
 
 SAME_PERSON = 0.75
+# Without a floor, faces unlike any in the fit could be lifted until they all matched.
+LEAST_THRESHOLD = 0.5
 # In mean eigenvalues. With so few people, a firmer fit does worse on those left out.
 WHITENING_RIDGE, CROWDING_RIDGE = 8, 1
 WHITENING_INDIAN_SHARE, CROWDING_INDIAN_SHARE = 0.12, 0.5
@@ -56,7 +58,8 @@ class Calibration:
         length = g("ReduceL2", white)
         features = g("Concat", centred, g("Mul", length, LENGTH_GAIN), axis=0)
         crowding = g("ReduceSum", g("Mul", features, self.slopes))
-        threshold = g("Min", g("Add", crowding, self.intercept + usual_threshold), SAME_PERSON)
+        wanted = g("Add", crowding, self.intercept + usual_threshold)
+        threshold = g("Clip", wanted, LEAST_THRESHOLD, SAME_PERSON)
         kept = g("Div", 1 - SAME_PERSON, g("Sub", 1.0, threshold))
         direction = g("Mul", white, g("Div", g("Sqrt", kept), length))
         return g("Concat", direction, g("Sqrt", g("Sub", 1.0, kept)), axis=0)
@@ -64,7 +67,7 @@ class Calibration:
 
 def lift(cosines: np.ndarray, thresholds: np.ndarray) -> np.ndarray:
     """The cosines between embeddings, given those between directions and each row's threshold."""
-    kept = (1 - SAME_PERSON) / (1 - np.minimum(thresholds, SAME_PERSON))
+    kept = (1 - SAME_PERSON) / (1 - thresholds.clip(LEAST_THRESHOLD, SAME_PERSON))
     return np.sqrt(kept * kept.T) * cosines + np.sqrt((1 - kept) * (1 - kept.T))
 
 

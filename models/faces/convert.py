@@ -6,6 +6,7 @@ from pathlib import Path
 
 import numpy as np
 
+from faces.clarity import add_clarity
 from faces.graph import Graph
 from faces.mediapipe import add_network
 from faces.square import colour_planes, cut_square, fitting_matrix
@@ -88,10 +89,13 @@ def write_aligner(flatbuffer: bytes) -> None:
     turn = g("Mul", g("Gather", "square", [[2, 3], [3, 2]]), [[1.0, 1.0], [-1.0, 1.0]])
     points = g("Add", g("MatMul", inside, turn), g("Gather", "square", [0, 1]))
     fit = fitting_matrix(np.array(list(CHIP_POINTS.values())))
+    sharpness, grain = add_clarity(g, planes, MESH_SIDE)
     g.save(
         MODELS / "faces-aligner.onnx",
         chip=(g("MatMul", g("Reshape", points, [-1]), fit), [4]),
         presence=(g("Reshape", logit, [1]), [1]),
+        sharpness=(sharpness, [1]),
+        grain=(grain, [1]),
     )
 
 

@@ -4,7 +4,6 @@ from collections.abc import Callable
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-import numpy as np
 import onnx
 from onnx import numpy_helper
 from onnxruntime.quantization import CalibrationDataReader, QuantType, quantize_static
@@ -54,13 +53,14 @@ def build_embedder(
 
 
 def remove_weights(model: onnx.ModelProto, origins: dict[str, Origin]) -> None:
-    """Leaves, for each of dlib's tensors, its offset in the file and a gain for each row."""
+    """Leaves, for each of dlib's tensors, its offsets and each row's quantisation step."""
     tensors = {tensor.name: tensor for tensor in model.graph.initializer}
     for name, origin in origins.items():
-        tensor, gains = tensors.get(name), origin.gains
+        tensor = tensors.get(name)
         if tensor is None:
             tensor = tensors[f"{name}_quantized"]
-            gains = gains / numpy_helper.to_array(tensors[f"{name}_scale"])
+            steps = f"{name}_quantized_scale" if "shift" in origin else f"{name}_scale"
+            tensor.float_data.extend(numpy_helper.to_array(tensors[steps]))
         tensor.ClearField("raw_data")
-        tensor.float_data.extend(gains.astype(np.float32))
-        tensor.external_data.add(key="offset", value=str(origin.offset))
+        for key, offset in origin.items():
+            tensor.external_data.add(key=key, value=str(offset))

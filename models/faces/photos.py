@@ -10,7 +10,7 @@ from PIL import Image
 from faces.convert import MODELS
 
 # Model-labelled: these show someone other than their folder's person. Eight are i010 (three of
-# them byte for byte), and one is i004.
+# them byte for byte), one is i004, and one is a woman in a man's folder.
 MISLABELLED = {
     "i002/8.jpg",
     *(f"i020/{number}.jpg" for number in (4, 5, 7, 12, 15, 16, 17, 20, 27)),
@@ -50,7 +50,7 @@ def locate_faces(folder: Path) -> list[Photo]:
         looks = (
             aligner.run(None, {"image": image, "square": s}) for s in squares[scores >= MIN_SCORE]
         )
-        chips = [chip for chip, presence in looks if presence >= MIN_PRESENCE]
+        chips = [chip for chip, presence, *_ in looks if presence >= MIN_PRESENCE]
         middle = np.array(image.shape[2:0:-1]) / 2
         return min(chips, key=lambda chip: np.hypot(*chip[:2] - middle), default=None)
 

@@ -1,7 +1,6 @@
 """dlib's face recognition network (`anet_type` in its example), read from its author's file."""
 
 import re
-from dataclasses import dataclass
 from pathlib import Path
 
 import numpy as np
@@ -14,13 +13,8 @@ MEAN_COLOUR = np.array([122.782, 117.001, 104.298]).reshape(3, 1, 1)
 # Channels, and residual blocks. The first block of every level but the first halves the map.
 LEVELS = [(32, 3), (64, 4), (128, 3), (256, 3), (256, 1)]
 
-
-@dataclass
-class Origin:
-    """A tensor is the floats at `offset` in dlib's file, each row times its gain."""
-
-    offset: int
-    gains: np.ndarray
+# Where in dlib's file a tensor's `values` lie, and any `scale` and `shift` for each of its rows.
+Origin = dict[str, int]
 
 
 def add_resnet(g: Graph, folder: Path, chips: str) -> tuple[str, dict[str, Origin]]:
@@ -36,16 +30,20 @@ def add_resnet(g: Graph, folder: Path, chips: str) -> tuple[str, dict[str, Origi
             at += 1 + data[at]
         return at, np.frombuffer(data, "<f4", count, at)
 
-    def traced(offset: int, values: np.ndarray, gains: np.ndarray) -> str:
-        name = g.constant((values.T * gains).T)
-        origins[name] = Origin(offset, gains)
+    def traced(array: np.ndarray, **origin: int) -> str:
+        name = g.constant(array)
+        origins[name] = origin
         return name
 
     def layer(x: str, before: int, after: int, kernel: int = 3, stride: int = 1) -> str:
-        offset, values = take(after * before * kernel**2 + after)
-        scale, shift = take(2 * after)[1].reshape(2, after)
-        filters = traced(offset, values[:-after].reshape(after, before, kernel, kernel), scale)
-        bias = values[-after:] * scale + shift
+        count = after * before * kernel**2
+        at, values = take(count + after)
+        affine_at, affine = take(2 * after)
+        scale, shift = affine.reshape(2, after)
+        scaled = values[:count].reshape(after, before, kernel, kernel) * scale.reshape(-1, 1, 1, 1)
+        filters = traced(scaled, values=at, scale=affine_at)
+        shifted = values[count:] * scale + shift
+        bias = traced(shifted, values=at + 4 * count, scale=affine_at, shift=affine_at + 4 * after)
         return g("Conv", x, filters, bias, strides=[stride] * 2, pads=[int(stride == 1)] * 4)
 
     x = layer(g("Div", g("Sub", chips, MEAN_COLOUR), 256.0), 3, 32, kernel=7, stride=2)
@@ -65,4 +63,4 @@ def add_resnet(g: Graph, folder: Path, chips: str) -> tuple[str, dict[str, Origi
             x = g("Relu", g("Add", x, y))
     offset, matrix = take(256 * 128, header=7)
     pooled = g("Flatten", g("GlobalAveragePool", x))
-    return g("MatMul", pooled, traced(offset, matrix.reshape(256, 128), np.ones(256))), origins
+    return g("MatMul", pooled, traced(matrix.reshape(256, 128), values=offset)), origins

@@ -50,16 +50,22 @@ function fillIn(skeleton: Uint8Array, weights: Buffer): Uint8Array {
   return toBinary(ModelProtoSchema, model);
 }
 
-/** A hollow tensor holds its offset in dlib's file, and a gain for each of its rows. */
+/** A hollow tensor holds offsets into dlib's file and, if quantised, a step for each row. */
 function valuesOf(
-  { dims, dataType, externalData, floatData: gains }: TensorProto,
+  { dims, dataType, externalData, floatData: steps }: TensorProto,
   weights: Buffer,
 ) {
-  const offset = Number(externalData[0].value);
+  const at = Object.fromEntries(externalData.map(({ key, value }) => [key, Number(value)]));
+  const read = (offset: number, index: number) => weights.readFloatLE(offset + 4 * index);
   const length = Number(dims.reduce((product, size) => product * size));
-  const rowLength = length / gains.length;
-  const values = new Float32Array(length).map(
-    (_, index) => weights.readFloatLE(offset + 4 * index) * gains[Math.floor(index / rowLength)],
-  );
-  return dataType === TensorProto_DataType.INT8 ? new Int8Array(values.map(Math.round)) : values;
+  const values = new Float32Array(length).map((_, index) => read(at.values, index));
+  if (dataType === TensorProto_DataType.FLOAT) return values;
+
+  const rowLength = length / steps.length;
+  const levels = values.map((value, index) => {
+    const row = Math.floor(index / rowLength);
+    const shift = at.shift ? read(at.shift, row) : 0;
+    return Math.round((value * read(at.scale, row) + shift) / steps[row]);
+  });
+  return dataType === TensorProto_DataType.INT8 ? new Int8Array(levels) : new Int32Array(levels);
 }
