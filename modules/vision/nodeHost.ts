@@ -1,12 +1,13 @@
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import sharp from 'sharp';
 
 import type { VisionHost } from './host';
 
-const ASSETS = join(__dirname, '../../assets');
+// On Node 20, tsx gives a wrong __dirname to a file that an ES module imports.
+const ASSETS = join(dirname(__filename), '../../assets');
 
 interface NodeHostOptions {
   threads?: number;

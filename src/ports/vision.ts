@@ -70,7 +70,7 @@ export interface FoundFace {
   box: Box;
   /** 128 numbers of unit length; null when the embedding model is not installed. */
   embedding: Float32Array | null;
-  /** Too few pixels to tell who it is. */
+  /** Too small, blurred or grainy to tell who it is. */
   tooFar: boolean;
 }
 

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
@@ -15,9 +14,7 @@ import type { FoundFace } from '@/ports/vision';
 import { ensureFaceModel, SKELETON } from '../../../scripts/faceModel';
 import { sha256 } from '../../../scripts/faceModel/weights';
 import { createLocalVision } from '../index';
-
-// On Node 20, tsx gives a wrong __dirname to a file that an ES module imports.
-const { createNodeHost } = createRequire(import.meta.url)('../nodeHost');
+import { createNodeHost } from '../nodeHost';
 
 const generated = await mkdtemp(join(tmpdir(), 'myna-faces-'));
 after(() => rm(generated, { recursive: true }));

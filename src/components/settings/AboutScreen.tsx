@@ -15,7 +15,7 @@ const CREDITS = [
   ['Tesseract', 'Google and contributors · Apache-2.0'],
   ['MobileNetV3', 'timm, Ross Wightman · Apache-2.0'],
   ['DETR', 'Meta AI · Apache-2.0'],
-  ['BlazeFace', 'Google MediaPipe · Apache-2.0'],
+  ['BlazeFace, Face Mesh', 'Google MediaPipe · Apache-2.0'],
   ['dlib ResNet', 'Davis King · CC0'],
 ];
 

@@ -32,7 +32,8 @@ export async function takePortraits(
   function advise(key: MessageKey): void {
     if (key === advice.key && clock.now() - advice.at < ADVICE_REPEAT_MS) return;
     advice = { key, at: clock.now() };
-    void run.say(t(key), { topic: 'advice' });
+    // A blurred face counts as too far, so both cures are given.
+    void run.say([t(key), key === 'enrol.closer' && t('aim.still')], { topic: 'advice' });
   }
 
   showProgress();
