@@ -76,7 +76,7 @@ test('a form keeps what was typed through an error, and asks before it is left',
   await app.press('No');
   await app.phone.getByLabel('Phone number').fill('098765-43212');
   await app.page.keyboard.press('Enter');
-  await app.phone.getByRole('button', { name: 'Call Eye clinic' }).waitFor();
+  await app.phone.getByRole('button', { name: /^Eye clinic.*Call$/ }).waitFor();
 });
 
 test('everything survives a reload', async (t) => {

@@ -104,7 +104,7 @@ export function createDialler({
       const contact = await pickByName(dialogue, heard, stores.contacts.all());
       if (contact === 'no-match') return void tell(t('calls.noMatch', { name: heard }));
       if (contact === 'declined') return sayNotCalled();
-      // A screen reader says these very words for each row of the Calls tab.
+      // A screen reader says a name and "Call" for each row of the Calls tab.
       await (isReadAloud(stores) ? askAndPlace : place)({
         name: contact.name,
         number: contact.phone,

@@ -23,7 +23,7 @@ export function CallsScreen() {
           title={contact.name}
           subtitle={formatNumber(contact.phone)}
           subtitleFace="mono"
-          label={t('named.call', { name: contact.name })}
+          verb={t('actions.call')}
           onPress={() => dialler.callContact(contact)}
         >
           <Button

@@ -24,7 +24,7 @@ export function PeopleScreen() {
               ? t('faces.since', { date: formatDate(person.createdAt) })
               : t('faces.needsEnrolling')
           }
-          label={t('named.rename', { name: person.name })}
+          verb={t('actions.rename')}
           onPress={() => people.rename(person)}
         >
           <Button

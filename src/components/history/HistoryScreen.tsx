@@ -35,7 +35,7 @@ export function HistoryScreen() {
             icon={ICONS[item.kind]}
             title={name}
             subtitle={subtitle}
-            label={`${t('named.repeat', { name })}, ${subtitle}`}
+            verb={t('actions.repeat')}
             checked={item.id === cursor.id}
             onPress={() => history.repeat(item)}
           >

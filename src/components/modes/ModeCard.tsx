@@ -23,6 +23,7 @@ export function ModeCard({ mode }: { mode: 'things' | 'read' | 'faces' | 'walk' 
   const running = useStore(stores.mode, ({ active }) => active === mode);
   const { t, show } = useWords();
   const action = actions[mode];
+  const about = t(running ? 'modes.running' : `modes.about.${mode}`);
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .enabled(!screenReader)
@@ -40,7 +41,7 @@ export function ModeCard({ mode }: { mode: 'things' | 'read' | 'faces' | 'walk' 
     <GestureDetector gesture={doubleTap} touchAction="pan-y">
       <View collapsable={false} style={styles.grow}>
         <Touch
-          label={show(action.label)}
+          label={`${show(action.label)}, ${about}`}
           onPress={onPress}
           style={[styles.grow, styles.card, running && styles.running]}
         >
@@ -49,9 +50,7 @@ export function ModeCard({ mode }: { mode: 'things' | 'read' | 'faces' | 'walk' 
             <Words size="title" face="bold">
               {show(action.label)}
             </Words>
-            <Words ink={running ? 'accent' : 'quiet'}>
-              {t(running ? 'modes.running' : `modes.about.${mode}`)}
-            </Words>
+            <Words ink={running ? 'accent' : 'quiet'}>{about}</Words>
           </View>
         </Touch>
       </View>

@@ -30,11 +30,11 @@ export function StatusLine() {
   const connected = state === 'connected';
   const link = t(`link.state.${state}`, { version: hwVersion ?? '' });
   const network = t(online ? 'status.online' : 'status.offline');
-  const battery = batteryPct === null ? [] : [t('link.battery', { percent: batteryPct })];
+  const battery = batteryPct === null ? [] : [`${batteryPct}%`];
 
   return (
     <Touch
-      label={[link, network, ...battery].join(', ')}
+      label={[link, network, ...battery, t('actions.status')].join(', ')}
       onPress={() => actions[connected ? 'status' : 'connect'].run('')}
       style={styles.line}
     >

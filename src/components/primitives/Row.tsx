@@ -20,8 +20,8 @@ interface RowProps {
   title: string;
   subtitle?: string;
   subtitleFace?: Face;
-  /** For the screen reader, where the title and subtitle do not say what a press does. */
-  label?: string;
+  /** What a press does, for the screen reader, where the title does not say it. */
+  verb?: string;
   icon?: IconName;
   role?: 'button' | 'radio' | 'checkbox' | 'switch';
   checked?: boolean;
@@ -37,7 +37,7 @@ export function Row({
   title,
   subtitle,
   subtitleFace,
-  label,
+  verb,
   icon,
   role = 'button',
   checked,
@@ -52,7 +52,7 @@ export function Row({
   return (
     <View style={large ? styles.column : styles.line}>
       <Touch
-        label={label ?? [title, subtitle].filter(Boolean).join(', ')}
+        label={[title, subtitle, verb].filter(Boolean).join(', ')}
         role={role}
         aria-checked={role === 'button' ? undefined : checked}
         onPress={onPress}

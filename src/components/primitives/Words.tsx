@@ -2,7 +2,6 @@ import type { Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { scriptRuns } from '@/i18n/scripts';
-
 import { type Face, fontFor, opticalScale } from '@/theme/fonts';
 import { TEXT_SIZES, type TextSize } from '@/theme/metrics';
 import type { Ink } from '@/theme/palettes';

@@ -10,6 +10,7 @@ import { paletteStyles } from '@/theme/styles';
 import { CallCover } from '../calls/CallCover';
 import { useLive, useRightToLeft } from '../context';
 import { Dock } from './Dock';
+import { OutOfReach } from './OutOfReach';
 import { QuestionCover } from './QuestionCover';
 import { useRouteSync } from './useRouteSync';
 
@@ -32,16 +33,11 @@ export function Shell() {
       <SafeAreaView style={[styles.fill, { direction }]}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={styles.fill}>
-            <View
-              style={styles.fill}
-              collapsable={false}
-              aria-hidden={covered}
-              {...{ inert: covered }}
-            >
+            <OutOfReach when={covered}>
               <Stack
                 screenOptions={{ headerShown: false, animation, contentStyle: styles.ground }}
               />
-            </View>
+            </OutOfReach>
             {calling && <CallCover />}
             {question && <QuestionCover question={question} />}
           </View>
