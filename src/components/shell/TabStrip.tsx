@@ -34,10 +34,8 @@ export function TabStrip({ active }: { active: Tab }) {
   const [crowdedIn, setCrowdedIn] = useState<Language | null>(null);
   const activePlace = places[active];
 
-  /** Where four labels do not fit, the heading still names the tab. */
-  function hasLabel(tab: Tab): boolean {
-    return !large && (crowdedIn !== chosen || tab === active);
-  }
+  // Where four labels do not fit, the heading still names the tab.
+  const labelled = !large && crowdedIn !== chosen;
 
   function onPlaced(tab: Tab, place: LayoutRectangle): void {
     if (place.y > place.height / 2) setCrowdedIn(chosen);
@@ -62,9 +60,9 @@ export function TabStrip({ active }: { active: Tab }) {
             <Icon
               name={tab === active ? icon : (`${icon}-outline` as IconName)}
               ink={ink}
-              size={hasLabel(tab) ? 28 : 40}
+              size={labelled ? 28 : 40}
             />
-            {hasLabel(tab) && (
+            {labelled && (
               <Words size="small" face="bold" ink={ink} centred>
                 {show(label)}
               </Words>
