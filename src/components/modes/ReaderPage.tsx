@@ -22,7 +22,7 @@ export function ReaderPage({ screen, children }: ReaderPageProps) {
 
   return (
     <Page screen={screen} footer={<Button action={main} look="filled" disabled={idle} />}>
-      {screen === 'read' && <Viewfinder />}
+      {screen === 'read' && <Viewfinder compact />}
       {idle ? (
         <LastSaid />
       ) : (

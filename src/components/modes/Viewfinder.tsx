@@ -48,7 +48,7 @@ export function Viewfinder({ compact }: { compact?: boolean }) {
   const { view } = useLive('mode');
   const { focused } = useLive('system');
   const { t } = useWords();
-  const frame = [styles.frame, { aspectRatio: compact ? 2 : 4 / 3 }];
+  const frame = [styles.frame, { aspectRatio: compact ? 16 / 9 : 4 / 3 }];
 
   if (!view || !focused) {
     return (
