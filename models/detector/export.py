@@ -1,4 +1,4 @@
-"""Writes text-detector.onnx and text-crop.onnx, from a checkpoint and the graphs in graphs/."""
+"""Writes the detector, the cropper and the identifier, from checkpoints and graphs/."""
 
 import argparse
 import io
@@ -8,7 +8,10 @@ from pathlib import Path
 import onnx
 import onnx.parser
 import torch
+from torch import Tensor, nn
 
+from .fit import checkpoint_of
+from .identifier import ROWS, Identifier
 from .network import Detector
 
 GRAPHS = Path(__file__).parent / "graphs"
@@ -19,15 +22,17 @@ def graph(name: str) -> onnx.ModelProto:
     return onnx.parser.parse_model((GRAPHS / f"{name}.onnxtxt").read_text())
 
 
-def trained(checkpoint: Path) -> onnx.ModelProto:
-    network, file = Detector().eval(), io.BytesIO()
-    network.load_state_dict(torch.load(checkpoint)["network"])
+def trained(
+    network: nn.Module, folder: Path, example: Tensor, outputs: list[str]
+) -> onnx.ModelProto:
+    network.load_state_dict(torch.load(checkpoint_of(network, folder))["network"])
+    file = io.BytesIO()
     torch.onnx.export(
-        network,
-        torch.zeros(1, 3, 64, 64),
+        network.eval(),
+        example,
         file,
         input_names=["pixels"],
-        output_names=["core", "traits"],
+        output_names=outputs,
         dynamic_axes={"pixels": {2: "ph", 3: "pw"}},
         opset_version=18,
         dynamo=False,
@@ -45,12 +50,14 @@ def chained(first: onnx.ModelProto, second: onnx.ModelProto) -> onnx.ModelProto:
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("folder", type=Path, help="the folder given to detector.train")
+    parser.add_argument("folder", type=Path, help="the folder given to both trainings")
     parser.add_argument("--out", type=Path, default=ASSETS)
     options = parser.parse_args()
-    network = trained(options.folder / "detector.pt")
+    detector = trained(Detector(), options.folder, torch.zeros(1, 3, 64, 64), ["core", "traits"])
+    identifier = trained(Identifier(), options.folder, torch.zeros(2, 1, ROWS, 64), ["kinds"])
     for name, parts in {
-        "text-detector": [graph("shrink"), graph("pad"), network, graph("runs")],
+        "text-detector": [graph("shrink"), graph("pad"), detector, graph("runs")],
+        "text-identifier": [graph("both"), identifier, graph("shares")],
         "text-crop": [graph("shrink"), graph("crop")],
     }.items():
         onnx.save(reduce(chained, parts), options.out / f"{name}.onnx")

@@ -23,7 +23,7 @@ def page(rng: Random, case: TypeCase, backgrounds: Backgrounds) -> Sheet:
     script, height = choose_script(rng), log_uniform(rng, rng.choice([6, 11]), 42)
     colour = greyish(rng, 0, 90) if plain else contrasting(rng, ground)
     pen = Pen(case.pick(script, "text"), height, colour, rng.uniform(0.85, 1.15))
-    margin, gutter = rng.uniform(3, 40), height * rng.uniform(1, 2.6)
+    margin, gutter = rng.uniform(3, 40), height * log_uniform(rng, 0.8, 2.4)
     spans = [(margin, sheet.width - margin)]
     if height < 30 and rng.random() < 0.45:
         split = sheet.width * rng.uniform(0.4, 0.6)
@@ -70,7 +70,7 @@ def bill(rng: Random, case: TypeCase, _: Backgrounds) -> Sheet:
     height, stretch = log_uniform(rng, 11, 44), rng.uniform(0.6, 1.1)
     pen = Pen(face, height, greyish(rng, 0, 135), stretch, rng.choice(["plain", "thermal"]))
     margin, pitch = rng.uniform(3, 25), height * rng.uniform(1.02, 1.7)
-    cell, gap = height * stretch * rng.uniform(2.4, 4), height * rng.uniform(1.1, 2)
+    cell, gap = height * stretch * rng.uniform(2.4, 4), height * rng.uniform(1.1, 2.4)
     boxed = pitch > 1.3 * height and rng.random() < 0.3
     y = margin + height / 2
     while y < sheet.height - height:
@@ -92,6 +92,23 @@ def bill(rng: Random, case: TypeCase, _: Backgrounds) -> Sheet:
     return sheet
 
 
+def places_in_row(
+    rng: Random, left: float, right: float, top: float, height: float
+) -> list[tuple[tuple[float, float], float, float]]:
+    """Spans, middles and heights of one line, two side by side, or one beside two small ones."""
+    split, middle = left + (right - left) * rng.uniform(0.3, 0.7), top + height / 2
+    if height > 30 and rng.random() < 0.15:
+        large, small = rng.sample(
+            [(left, split - 0.15 * height), (split + 0.15 * height, right)], 2
+        )
+        pair = [(small, middle + side * height / 4, 0.45 * height) for side in (-1, 1)]
+        return [(large, middle, height), *pair]
+    if right - left > 9 * height and rng.random() < 0.4:
+        spans = [(left, split - 0.7 * height), (split + 0.7 * height, right)]
+        return [(span, middle, height) for span in spans]
+    return [((left, right), middle, height)]
+
+
 def sign(rng: Random, case: TypeCase, backgrounds: Backgrounds) -> Sheet:
     sheet = Sheet(rng, rng.randint(160, 480), rng.randint(60, 330), any_colour(rng))
     size, pixels = (sheet.width, sheet.height), sheet.pixels
@@ -104,7 +121,7 @@ def sign(rng: Random, case: TypeCase, backgrounds: Backgrounds) -> Sheet:
         )
     scripts, top = [choose_script(rng), choose_script(rng), "Latn"], rng.uniform(2, 25)
     while (room := sheet.height - top) > 14:
-        height = min(room, log_uniform(rng, *rng.choice([(11, 50), (28, 125)])))
+        height = min(room, log_uniform(rng, *rng.choice([(11, 50), (28, 105)])))
         left, right = rng.uniform(3, 25), sheet.width - rng.uniform(3, 25)
         if rng.random() < 0.25:
             top += height * 0.12
@@ -117,15 +134,11 @@ def sign(rng: Random, case: TypeCase, backgrounds: Backgrounds) -> Sheet:
             else:
                 scatter_shapes(rng, logo, 6)
             left += height * rng.uniform(1.1, 1.6)
-        spans = [(left, right)]
-        if right - left > 9 * height and rng.random() < 0.4:
-            split = left + (right - left) * rng.uniform(0.3, 0.7)
-            spans = [(left, split - 0.7 * height), (split + 0.7 * height, right)]
-        for span in spans:
+        for span, y, tall in places_in_row(rng, left, right, top, height):
             face = case.pick(rng.choice(scripts), rng.choice(["display", "display", "text"]))
-            colour = contrasting(rng, sheet.ground_at(sum(span) / 2, top + height / 2))
-            pen = Pen(face, height, colour, log_uniform(rng, 0.6, 1.3), rng.choice(FINISHES))
+            colour = contrasting(rng, sheet.ground_at(sum(span) / 2, y))
+            pen = Pen(face, tall, colour, log_uniform(rng, 0.6, 1.4), rng.choice(FINISHES))
             align = rng.choice(["centre", "centre", "left", "justify"])
-            sheet.write(pen, span, top + height / 2, align, figures=rng.random() < 0.08)
+            sheet.write(pen, span, y, align, figures=rng.random() < 0.08)
         top += height * log_uniform(rng, 0.92, 1.5)
     return sheet

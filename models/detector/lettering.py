@@ -9,9 +9,7 @@ import numpy as np
 
 from drawing import fonts, words
 from drawing.ink import Ink, draw_ink
-from drawing.scripts import UNREADABLE
-
-from .outputs import SCRIPTS, UNKNOWN_SCRIPT, UNLABELLED
+from drawing.scripts import READABLE, UNREADABLE
 
 # A line's height is its band: from the tops of tall letters to the ends of tails.
 BAND = 48
@@ -23,22 +21,19 @@ WORD = re.compile(r"\S+(?: [^\w\s](?!\S))?")
 
 
 @dataclass
-class Word:
-    strip: np.ndarray
-    native: bool
-
-
-@dataclass
 class Typeface:
-    script: str
-    words: list[Word]
-    figures: list[Word]
+    words: list[np.ndarray]
+    figures: list[np.ndarray]
     space: float
 
 
+def choose_unreadable(rng: Random) -> str:
+    return rng.choice(rng.choice([("Olck", "Mtei"), UNREADABLE]))
+
+
 def choose_script(rng: Random) -> str:
-    unreadable = rng.choice(rng.choice([("Olck", "Mtei"), UNREADABLE]))
-    return rng.choices(["Latn", "Deva", rng.choice(SCRIPTS[2:]), unreadable], [34, 22, 36, 8])[0]
+    others = rng.choice(READABLE[2:]), choose_unreadable(rng)
+    return rng.choices(["Latn", "Deva", "Arab", *others], [38, 24, 3, 31, 4])[0]
 
 
 def figure(rng: Random) -> str:
@@ -68,27 +63,27 @@ def cut_typeface(rng: Random, script: str, style: fonts.Style) -> Typeface | Non
     capitals = script == "Latn" and rng.random() < (0.12 if style == "text" else 0.55)
     tracking = rng.randint(3, 16) if script == "Latn" and rng.random() < 0.12 else 0
 
-    def draw(texts: list[str]) -> list[tuple[str, Ink]]:
+    def draw(texts: list[str]) -> list[Ink]:
         inks = [(t, draw_ink(t.upper() if capitals else t, faces, BAND)) for t in texts]
-        return [(text, ink) for text, ink in inks if ink and any(c.isalnum() for c in text)]
+        return [ink for text, ink in inks if ink and any(c.isalnum() for c in text)]
 
     plain = [words.word(rng, script) for _ in range(12)]
     sample = draw([word.lower() if i % 3 else word.title() for i, word in enumerate(plain)])
     if len(sample) < 6:
         return None
-    middle, height = measure_band([ink for _, ink in sample], capitals)
+    middle, height = measure_band(sample, capitals)
     scale = BAND / height
 
-    def cut(text: str, ink: Ink) -> Word:
+    def cut(ink: Ink) -> np.ndarray:
         move = np.array([[scale, 0, 0], [0, scale, STRIP / 2 - (ink.baseline + middle) * scale]])
         strip = cv2.warpAffine(ink.mask, move, (int(ink.mask.shape[1] * scale) + 1, STRIP))
-        return Word(spread(strip, tracking), any(c.isalpha() and c > "\u036f" for c in text))
+        return spread(strip, tracking)
 
     running = draw(WORD.findall(" ".join(words.line(rng, script, 24) for _ in range(3))))
-    every = [cut(*pair) for pair in sample + running]
-    figures = [cut(*pair) for pair in draw([figure(rng) for _ in range(7)])]
+    every = [cut(ink) for ink in sample + running]
+    figures = [cut(ink) for ink in draw([figure(rng) for _ in range(7)])]
     space = rng.uniform(0.3, 0.8) if style == "receipt" else rng.uniform(0.2, 0.5)
-    return Typeface(script, every, figures or every, space + 1.3 * tracking / BAND)
+    return Typeface(every, figures or every, space + 1.3 * tracking / BAND)
 
 
 class TypeCase:
@@ -103,24 +98,19 @@ class TypeCase:
         while not kept or self.rng.random() < RENEWAL_CHANCE:
             if typeface := cut_typeface(self.rng, script, style):
                 kept.append(typeface)
-                del kept[: -KEPT_PER_KIND * (4 if script in SCRIPTS[:2] else 1)]
+                del kept[: -KEPT_PER_KIND * (4 if script in READABLE[:2] else 1)]
         return self.rng.choice(kept)
 
 
-def set_line(
-    rng: Random, face: Typeface, length: float, figures: bool = False
-) -> tuple[np.ndarray, int]:
-    """A strip of words about `length` bands long, and its script's class."""
+def set_line(rng: Random, face: Typeface, length: float, figures: bool = False) -> np.ndarray:
+    """A strip of words about `length` bands long."""
     space = np.zeros((STRIP, int(BAND * face.space * rng.uniform(0.9, 1.25))), np.uint8)
-    chosen: list[Word] = []
+    chosen: list[np.ndarray] = []
     room = length * BAND
     offered = rng.choices(face.figures if figures else face.words, k=int(length / 2) + 3)
     for word in offered:
-        if word.strip.shape[1] <= room:
+        if word.shape[1] <= room:
             chosen.append(word)
-            room -= word.strip.shape[1] + space.shape[1]
-    chosen = chosen[: 1 if figures else None] or [min(offered, key=lambda w: w.strip.shape[1])]
-    strip = np.hstack([part for word in chosen for part in (word.strip, space)][:-1])
-    native = sum(word.strip.shape[1] for word in chosen if word.native) / strip.shape[1]
-    own = SCRIPTS.index(face.script) if face.script in SCRIPTS else UNKNOWN_SCRIPT
-    return strip, own if native > 0.55 else UNLABELLED if native else 0
+            room -= word.shape[1] + space.shape[1]
+    chosen = chosen[: 1 if figures else None] or [min(offered, key=lambda word: word.shape[1])]
+    return np.hstack([part for word in chosen for part in (word, space)][:-1])

@@ -4,7 +4,7 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from .outputs import SCRIPT
+from .outputs import TRAITS
 
 
 def conv(inputs: int, outputs: int, stride: int = 1, kernel: int = 3) -> nn.Sequential:
@@ -42,8 +42,8 @@ class Detector(nn.Module):
         self.up8 = conv(48, 32)
         self.up4 = conv(32, 16)
         self.core = nn.Conv2d(16, 4, 3, padding=1)
-        self.traits16 = nn.Conv2d(80, SCRIPT.stop, 1)
-        self.traits8 = nn.Conv2d(32, SCRIPT.stop, 1)
+        self.traits16 = nn.Conv2d(80, TRAITS, 1)
+        self.traits8 = nn.Conv2d(32, TRAITS, 1)
 
     def forward(self, pixels: Tensor) -> tuple[Tensor, Tensor]:
         """Logits of the lines' cores at half size, and their traits at an eighth."""

@@ -17,7 +17,7 @@ class Muon(torch.optim.Optimizer):
     """PyTorch's own takes no convolutions, and works in bfloat16, which most CPUs only emulate."""
 
     def __init__(self, weights: list[nn.Parameter]) -> None:
-        super().__init__(weights, {"lr": 0.012, "momentum": 0.92, "decay": 0.03})
+        super().__init__(weights, {"lr": 0.006, "momentum": 0.92, "decay": 0.03})
 
     @torch.no_grad()
     def step(self) -> None:
@@ -31,12 +31,7 @@ class Muon(torch.optim.Optimizer):
 
 
 def optimisers_for(network: nn.Module) -> list[torch.optim.Optimizer]:
-    def is_inner(name: str, weight: Tensor) -> bool:
-        return weight.ndim == 4 and not name.startswith(("core", "traits"))
-
-    named = list(network.named_parameters())
-    outer = [weight for name, weight in named if not is_inner(name, weight)]
-    return [
-        Muon([weight for name, weight in named if is_inner(name, weight)]),
-        torch.optim.AdamW(outer, 3e-3, weight_decay=0, fused=True),
-    ]
+    # Only the last layers have a bias.
+    inner = [m.weight for m in network.modules() if isinstance(m, nn.Conv2d) and m.bias is None]
+    outer = [weight for weight in network.parameters() if weight not in set(inner)]
+    return [Muon(inner), torch.optim.AdamW(outer, 2e-3, weight_decay=0, fused=True)]

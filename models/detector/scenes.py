@@ -10,14 +10,14 @@ import numpy as np
 from .backgrounds import Backgrounds
 from .layouts import bill, page, sign
 from .lettering import TypeCase
-from .outputs import UNLABELLED, USUAL_HEIGHT
+from .outputs import USUAL_HEIGHT
 from .sheet import Line, Sheet
 
 SIDE = 224
 # A line's core, in heights: half its thickness, and how far it stops short of each end.
 CORE_REACH = 0.2
 CORE_INSET = 0.15
-NO_LINE = Line(-1e4, -1e4, -1e4, 1, False, UNLABELLED)
+NO_LINE = Line(-1e4, -1e4, -1e4, 1, False)
 ACROSS, DOWN = np.meshgrid(*[np.arange(SIDE, dtype=np.float32) - SIDE / 2] * 2)
 
 
@@ -25,13 +25,15 @@ class Scene(NamedTuple):
     pixels: np.ndarray
     # At half size: how much of each cell lies in a line's core.
     core: np.ndarray
-    # At quarter size: the channels of outputs.py, with the script as one class number.
+    # At half size: how much a mistake in each cell counts.
+    stress: np.ndarray
+    # At quarter size: the channels of outputs.py.
     traits: np.ndarray
 
 
 def view(rng: Random, sheet: Sheet) -> np.ndarray:
     """The point of the sheet that each pixel shows."""
-    turn = rng.choices([0, 180, 90, 270, rng.uniform(0, 360)], [52, 28, 7, 7, 6])[0]
+    turn = rng.choices([0, 180, 90, 270, rng.uniform(0, 360)], [70, 12, 6, 6, 6])[0]
     angle = math.radians(turn + rng.gauss(0, rng.choice([2, 9])))
     depth = 1 + (rng.uniform(-1, 1) * ACROSS + rng.uniform(-1, 1) * DOWN) * rng.uniform(0, 0.0016)
     zoom = rng.uniform(1, 1.3) / depth
@@ -46,7 +48,20 @@ def view(rng: Random, sheet: Sheet) -> np.ndarray:
     return cv2.merge([x, y])
 
 
-def label(sheet: Sheet, points: np.ndarray) -> tuple[np.ndarray, np.ndarray]:
+def stress_of(sheet: Sheet) -> np.ndarray:
+    """Gutters and lone digits take up few pixels, but decide the reading order and quantities."""
+    stress = np.ones((sheet.height, sheet.width), np.uint8)
+    for left, right, middle, height, _ in sheet.lines:
+        weight = round(1 + (100 if right - left < 1.2 * height else 50) / max(height, 16))
+        top, bottom = round(middle - 0.4 * height), round(middle + 0.4 * height)
+        for start in (left - 0.7 * height, right - 0.4 * height):
+            cv2.rectangle(
+                stress, (int(start), top), (int(start + 1.1 * height), bottom), weight, -1
+            )
+    return stress
+
+
+def label(sheet: Sheet, points: np.ndarray) -> tuple[np.ndarray, np.ndarray, np.ndarray]:
     owners = np.zeros((sheet.height, sheet.width), np.uint8)
     for number, line in enumerate(sheet.lines, 1):
         top, bottom = (round(line.middle + side * 0.45 * line.height) for side in (-1, 1))
@@ -64,13 +79,14 @@ def label(sheet: Sheet, points: np.ndarray) -> tuple[np.ndarray, np.ndarray]:
     )
 
     quarter = cv2.resize(half, None, fx=0.5, fy=0.5)
-    height, light, script = table[3:].take(cv2.remap(owners, quarter, None, cv2.INTER_NEAREST), 1)
+    height, light = table[3:].take(cv2.remap(owners, quarter, None, cv2.INTER_NEAREST), 1)
     down, across = np.gradient(quarter[..., 1], 4)
     zoom = np.hypot(down, across)
     cos, sin = down / zoom, -across / zoom
     size = np.log(height / zoom / USUAL_HEIGHT)
-    traits = [size, cos * cos - sin * sin, 2 * cos * sin, cos, sin, light, script]
-    return (0.5 + depth / 2.3).clip(0, 1), np.stack(traits).astype(np.float32)
+    traits = [size, cos * cos - sin * sin, 2 * cos * sin, light]
+    stress = cv2.remap(stress_of(sheet), half, None, cv2.INTER_NEAREST, borderValue=1)
+    return (0.5 + depth / 2.3).clip(0, 1), stress, np.stack(traits).astype(np.float32)
 
 
 def photograph(rng: Random, pixels: np.ndarray) -> np.ndarray:

@@ -17,7 +17,6 @@ class Line(NamedTuple):
     middle: float
     height: float
     light_ink: bool
-    script: int
 
 
 class Pen(NamedTuple):
@@ -91,7 +90,7 @@ class Sheet:
         rng, room = self.rng, span[1] - span[0]
         if room < pen.height * 0.6 or y + 0.4 * pen.height > self.height:
             return
-        strip, script = set_line(rng, pen.face, room / pen.height / pen.stretch, figures)
+        strip = set_line(rng, pen.face, room / pen.height / pen.stretch, figures)
         natural = strip.shape[1] * pen.height / BAND * pen.stretch
         if natural > 1.6 * room:
             return
@@ -106,7 +105,7 @@ class Sheet:
         top = round(y - size[1] / 2)
         light = brightness(pen.colour) > brightness(self.ground_at(x + size[0] / 2, y))
         self.stamp(self.finish(pen, mask, x, top), x, top, pen.colour)
-        self.lines.append(Line(x, x + size[0], top + size[1] / 2, pen.height, light, script))
+        self.lines.append(Line(x, x + size[0], top + size[1] / 2, pen.height, light))
 
     def finish(self, pen: Pen, mask: np.ndarray, x: int, y: int) -> np.ndarray:
         """Paints whatever lies under the letters, and gives their final shape."""

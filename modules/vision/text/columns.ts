@@ -1,5 +1,6 @@
 import type { Placed } from './flatten';
-import { bestOf, sumOf } from './strip';
+import { bestOf, sumOf } from './lists';
+import type { Pace } from './pace';
 
 /** Lines set one under another, from the top. */
 export type Column = Placed[];
@@ -47,9 +48,10 @@ function isFilled(column: Column): boolean {
   );
 }
 
-function findColumns(lines: Placed[]): Column[] {
+async function findColumns(lines: Placed[], pace: Pace): Promise<Column[]> {
   const stacks: Column[] = [];
-  lines.forEach((line, index) => {
+  for (const [index, line] of lines.entries()) {
+    await pace();
     const [above, ...others] = neighbours(lines, index, -1);
     const follows =
       above !== undefined &&
@@ -58,7 +60,7 @@ function findColumns(lines: Placed[]): Column[] {
       Math.abs(Math.log(line.height / lines[above].height)) < 0.3;
     stacks[index] = follows ? stacks[above] : [];
     stacks[index].push(line);
-  });
+  }
   return [...new Set(stacks)].filter(isFilled);
 }
 
@@ -79,11 +81,14 @@ function gutterBetween(left: Column, right: Column): Gutter[] {
 }
 
 /** Lanes that may divide columns of running text, narrowest first. `lines` go from the top. */
-export function findGutters(lines: Placed[]): Gutter[] {
-  const columns = findColumns(lines);
-  return columns
-    .flatMap((left) => columns.flatMap((right) => gutterBetween(left, right)))
-    .sort((a, b) => a.width - b.width);
+export async function findGutters(lines: Placed[], pace: Pace): Promise<Gutter[]> {
+  const columns = await findColumns(lines, pace);
+  const gutters: Gutter[] = [];
+  for (const left of columns) {
+    await pace();
+    gutters.push(...columns.flatMap((right) => gutterBetween(left, right)));
+  }
+  return gutters.sort((a, b) => a.width - b.width);
 }
 
 /** A gutter runs up and down until a line, such as a heading, lies across it. */

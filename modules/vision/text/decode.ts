@@ -1,73 +1,44 @@
-/** What a recogniser made of one strip. */
-export interface Reading {
-  text: string;
-  /** The mean chance of its symbols. */
-  confidence: number;
-  unclearNumbers: string[];
-}
-
-interface Word {
-  text: string;
-  chances: number[];
-}
+import type { Reach } from './strip';
+import { GAP, type Word } from './words';
 
 /** A recogniser's sign for a word that is upside down or in a script not its own. */
 const FOREIGN = '\ufffd';
 /** Such a word counts as this many misread symbols. */
 const FOREIGN_CHANCES = [0, 0, 0, 0];
-const CLEAR_DIGIT = 0.75;
-const LEFT_TO_RIGHT =
-  /[A-Za-z\p{Nd}₹](?:[A-Za-z\p{Nd}%]|[.,:/-](?=[A-Za-z\p{Nd}])|(?<=[A-Za-z]) (?=[A-Za-z]))*|[^]/gu;
 
-/** Greedy CTC: a symbol held over several steps counts once, at its best chance. */
-function collapse(best: ArrayLike<number>, chance: ArrayLike<number>, symbols: string[]): Word[] {
-  const words: Word[] = [{ text: '', chances: [] }];
-  for (let step = 0; step < best.length; step++) {
-    const symbol = symbols[best[step]];
-    let peak = chance[step];
-    while (best[step + 1] === best[step]) peak = Math.max(peak, chance[++step]);
-    const word = words[words.length - 1];
-    if (symbol === ' ') words.push({ text: '', chances: [] });
-    else if (symbol) {
-      word.text += symbol;
-      word.chances.push(...(symbol === FOREIGN ? FOREIGN_CHANCES : [peak]));
-    }
-  }
-  return words.filter(({ text }) => text);
-}
-
-/** Urdu is recognised from left to right, but only its numbers and Latin words run that way. */
-function inReadingOrder(seen: string): string {
-  if (!/(?=\p{L})\p{Script=Arabic}/u.test(seen)) return seen;
-  return [...seen.matchAll(LEFT_TO_RIGHT)]
-    .map(([run]) => run)
-    .reverse()
-    .join('');
-}
-
+/** Greedy CTC over the steps of a crop that showed `reach` of its strip. */
 export function decodeLine(
   best: ArrayLike<number>,
   chance: ArrayLike<number>,
   symbols: string[],
-): Reading {
-  const words = collapse(best, chance, symbols);
-  const chances = words.flatMap((word) => word.chances);
-  const legible = words.filter(({ text }) => !text.includes(FOREIGN));
-  const spelt = (text: string) => inReadingOrder(text).normalize('NFC');
-  return {
-    text: spelt(legible.map(({ text }) => text).join(' ')),
-    confidence: chances.reduce((sum, each) => sum + each, 0) / Math.max(1, chances.length),
-    unclearNumbers: legible
-      .filter((word) => /\p{Nd}/u.test(word.text) && Math.min(...word.chances) < CLEAR_DIGIT)
-      .map(({ text }) => spelt(text)),
-  };
-}
-
-export function countOf(pattern: RegExp, text: string): number {
-  return text.match(pattern)?.length ?? 0;
-}
-
-/** Letters, vowel signs and digits. */
-export function lettersIn(text: string): number {
-  return countOf(/[\p{L}\p{M}\p{N}]/gu, text);
+  reach: Reach,
+): Word[] {
+  const placeOf = (step: number) => reach.from + ((reach.to - reach.from) * step) / best.length;
+  const words: Word[] = [{ text: '', chances: [], certainty: 1, from: 0, to: 0 }];
+  for (let start = 0, end = 0; start < best.length; start = end) {
+    let peak = 0;
+    while (best[end] === best[start]) peak = Math.max(peak, chance[end++]);
+    const symbol = symbols[best[start]];
+    const word = words[words.length - 1];
+    if (symbol === ' ') {
+      word.certainty *= peak;
+      words.push({ text: '', chances: [], certainty: peak, from: 0, to: 0 });
+    } else if (symbol) {
+      if (!word.text) word.from = placeOf(start);
+      word.to = placeOf(end);
+      word.text += symbol;
+      word.chances.push(peak);
+      word.certainty *= peak;
+    } else {
+      // An unsure blank, unless it is a symbol's fringe, may hide a mark such as a decimal point.
+      for (let step = start + 1; step < end - 1; step++) word.certainty *= chance[step];
+    }
+  }
+  return words
+    .filter(({ text }) => text)
+    .map((word) =>
+      word.text.includes(FOREIGN)
+        ? { ...word, text: GAP, chances: FOREIGN_CHANCES, certainty: 0 }
+        : word,
+    );
 }

@@ -1,4 +1,5 @@
-import { bestOf, centreOf, rotated, spanOf, type Strip, sumOf, turnedOver } from './strip';
+import { bestOf, sumOf } from './lists';
+import { centreOf, rotated, spanOf, type Strip, turnedOver } from './strip';
 
 /** Where a strip lies on its page, once the page is upright and seen head-on. */
 export interface Placed {

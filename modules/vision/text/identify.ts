@@ -1,64 +1,56 @@
 import { type Script, SCRIPTS } from '@/ports/vision';
 
-import { countOf, lettersIn } from './decode';
-import type { Recognise, Recogniser } from './recognise';
-import { bestOf, type ScriptGuess, spanOf, type Strip, sumOf, turnedOver } from './strip';
-import { SURE } from './trust';
+import type { Glance, Shares } from './glance';
+import { bestOf, ranked } from './lists';
+import { type Recognise, recogniserFor } from './recognise';
+import { type Strip, turnedOver } from './strip';
+import { confidenceOf, countOf, type Word } from './words';
 
-const RECOGNISERS = SCRIPTS.filter((script) => script !== 'Latn');
 const OWN_LETTER = /(?!\p{Script=Latin})[\p{L}\p{M}]/gu;
-/** A script is tried when this much of the page looks like it. */
-const LEAST_SHARE = 0.06;
-const MOST_TRIED = 3;
-const PLAINLY_UPRIGHT = 1;
+/** A script is a candidate when this much of the page looks like it. */
+const LEAST_SHARE = 0.08;
+/** Beyond these, a glance is believed without asking a recogniser. */
+const PLAIN_SHARE = 0.75;
+const PLAINLY_UPRIGHT = 0.5;
+const FEW_WORDS = { to: 10 };
+const LEAST_LETTERS = 3;
 
-export function shareOf(script: ScriptGuess, strips: Strip[]): number {
-  return (
-    sumOf(strips, (strip) => spanOf(strip) * (strip.scripts[script] ?? 0)) / sumOf(strips, spanOf)
-  );
-}
-
-/** The recognisers worth trying, likeliest first. Latin alone calls for none. */
-export function likelyRecognisers(page: Strip[]): Recogniser[] {
-  return RECOGNISERS.filter((script) => shareOf(script, page) >= LEAST_SHARE)
-    .sort((a, b) => shareOf(b, page) - shareOf(a, page))
-    .slice(0, MOST_TRIED);
-}
-
-function bestExamples(script: Script, page: Strip[]): Strip[] {
-  const worth = (strip: Strip) => Math.min(spanOf(strip), 8) * (0.1 + (strip.scripts[script] ?? 0));
-  return [...page].sort((a, b) => worth(b) - worth(a)).slice(0, 2);
-}
-
-/** Turns a page over if it is upside down. The recogniser is asked only if the detector wavers. */
-export async function rightWayUp(
-  page: Strip[],
-  recogniser: Recogniser,
-  recognise: Recognise,
-): Promise<Strip[]> {
-  let upright = sumOf(page, (strip) => strip.upright * spanOf(strip)) / sumOf(page, spanOf);
+/** Whether the strips are upside down, and what they look like when the right way up. */
+export async function findWayUp(strips: Strip[], glance: Glance, recognise: Recognise) {
+  const { asFound, turned } = await glance(strips);
   // Most writing is the same way up as the wearer.
-  upright += 0.2 * Math.cos(page[0].angle);
-  if (Math.abs(upright) < PLAINLY_UPRIGHT) {
-    for (const strip of bestExamples(recogniser, page)) {
-      const asFound = await recognise(strip, recogniser);
-      const turned = await recognise(turnedOver(strip), recogniser);
-      upright += 6 * (asFound.confidence - turned.confidence);
-    }
+  let upright = turned.upsideDown - asFound.upsideDown + 0.2 * Math.cos(strips[0].angle);
+  const recogniser = recogniserFor(bestOf(SCRIPTS, (script) => asFound[script] + turned[script]));
+  for (const strip of strips.slice(0, 2)) {
+    if (Math.abs(upright) >= PLAINLY_UPRIGHT) break;
+    upright += 2 * confidenceOf(await recognise(strip, recogniser, FEW_WORDS));
+    upright -= 2 * confidenceOf(await recognise(turnedOver(strip), recogniser, FEW_WORDS));
   }
-  return upright < 0 ? page.map(turnedOver) : page;
+  return upright < 0
+    ? { upsideDown: true, shares: turned }
+    : { upsideDown: false, shares: asFound };
 }
 
-/** The detector proposes scripts, and a recogniser confirms one by reading its own letters. */
-export async function findScript(page: Strip[], recognise: Recognise): Promise<Script> {
-  const tried: { script: Script; confidence: number }[] = [{ script: 'Latn', confidence: 0.8 }];
-  for (const script of likelyRecognisers(page)) {
-    for (const strip of bestExamples(script, page)) {
-      const { text, confidence } = await recognise(strip, script);
-      if (countOf(OWN_LETTER, text) < Math.max(3, 0.2 * lettersIn(text))) continue;
-      if (confidence >= SURE) return script;
-      tried.push({ script, confidence });
-    }
+/** Any other script goes before Latin, which every recogniser reads too. */
+export async function findScript(
+  strips: Strip[],
+  shares: Shares,
+  wanted: Script | 'auto',
+  recognise: Recognise,
+): Promise<Script> {
+  const others = SCRIPTS.filter((script) => script !== 'Latn' && shares[script] >= LEAST_SHARE);
+  const plain = others.find((script) => shares[script] >= PLAIN_SHARE);
+  // A wearer cannot see that this page is not in the script that they chose.
+  if (wanted !== 'auto') return plain && shares[wanted] < LEAST_SHARE ? plain : wanted;
+  if (plain) return plain;
+
+  const tried: { script: Script; letters: number }[] = [{ script: 'Latn', letters: LEAST_LETTERS }];
+  for (const script of ranked(others, (script) => shares[script]).slice(0, 3)) {
+    const words: Word[] = [];
+    for (const strip of strips)
+      words.push(...(await recognise(strip, recogniserFor(script), FEW_WORDS)));
+    const sure = words.filter(({ certainty }) => certainty > 0.5);
+    tried.push({ script, letters: countOf(OWN_LETTER, sure) });
   }
-  return bestOf(tried, ({ confidence }) => confidence).script;
+  return bestOf(tried, ({ letters }) => letters).script;
 }

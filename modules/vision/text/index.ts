@@ -1,20 +1,64 @@
-import type { Script, TextLine, TextSurvey } from '@/ports/vision';
+import type { Box, Edge, Script, TextLine, TextSurvey } from '@/ports/vision';
 
 import type { Engine } from '../engine';
 import type { Pixels } from '../host';
-import { countOf, lettersIn, type Reading } from './decode';
-import { DETECTOR, findStrips } from './detect';
+import { createCrop, CROPPER } from './crop';
+import { DETECTOR, findStrips, idleRun } from './detect';
 import { splitByAngle } from './flatten';
-import { findScript, likelyRecognisers, rightWayUp } from './identify';
-import { readingOrder, type Row } from './layout';
-import { edgesCut, plainWriting, whyUnreadable } from './problems';
-import { readStrip } from './read';
-import { createRecognise, CROPPER, modelOf } from './recognise';
-import { boxAround, edgesOf, spanOf, type Strip } from './strip';
-import { isDoubtful, isWorthSaying, provesWriting } from './trust';
+import { createGlance, IDENTIFIER } from './glance';
+import type { Row } from './layout';
+import { createPace, type Pace } from './pace';
+import { openPage, type Page } from './page';
+import { doubtCutWords, edgesCut } from './problems';
+import { createRecognise, modelOf } from './recognise';
+import { boxAround, outlineOf, type Size } from './strip';
+import { joinVerdicts, judge } from './trust';
+import { GAP } from './words';
 
 export async function loadText(engine: Engine): Promise<void> {
-  await Promise.all([DETECTOR, CROPPER, modelOf('Deva')].map(engine.load));
+  await Promise.all([DETECTOR, CROPPER, IDENTIFIER, modelOf('Deva')].map(engine.load));
+}
+
+function boxOf(row: Row, picture: Size): Box {
+  return boxAround(
+    row.flatMap((strip) => outlineOf(strip)),
+    picture,
+  );
+}
+
+async function locate(rows: Row[], picture: Size, pace: Pace) {
+  const boxes: Box[] = [];
+  const edges: Edge[] = [];
+  for (const row of rows) {
+    await pace();
+    boxes.push(boxOf(row, picture));
+    edges.push(...row.flatMap((strip) => edgesCut(strip, picture)));
+  }
+  return { boxes, cutOff: [...new Set(edges)] };
+}
+
+async function readRow(page: Page, row: Row, picture: Size): Promise<TextLine | null> {
+  const verdicts = [];
+  for (const strip of row) {
+    const verdict = judge(strip, doubtCutWords(await page.read(strip), strip, picture));
+    if (verdict) verdicts.push(verdict);
+  }
+  return verdicts.length ? { ...joinVerdicts(verdicts), box: boxOf(row, picture) } : null;
+}
+
+/** Gives the lines of one page after another. Illegible lines in succession make one gap. */
+function createNextLine(first: Page, nextPage: () => Promise<Page | null>, picture: Size) {
+  let page: Page | null = first;
+  let last: TextLine | undefined;
+  return async (): Promise<TextLine | null> => {
+    for (; page; page = await nextPage()) {
+      for (let row; (row = page.rows.shift());) {
+        const line = await readRow(page, row, picture);
+        if (line && (line.text !== GAP || last?.text !== GAP)) return (last = line);
+      }
+    }
+    return null;
+  };
 }
 
 export async function surveyText(
@@ -22,61 +66,34 @@ export async function surveyText(
   pixels: Pixels,
   wanted: Script | 'auto',
 ): Promise<TextSurvey> {
-  const recognise = createRecognise(engine, pixels);
-  const boxOf = (...strips: Strip[]) =>
-    boxAround(
-      strips.flatMap((s) => edgesOf(s).flat()),
-      pixels,
-    );
-  const pages: Strip[][] = [];
-  for (const page of splitByAngle(await findStrips(engine, pixels))) {
-    const guess = wanted === 'auto' ? likelyRecognisers(page)[0] : wanted;
-    pages.push(await rightWayUp(page, !guess || guess === 'Latn' ? 'Deva' : guess, recognise));
+  const crop = createCrop(engine, pixels);
+  const pace = createPace(() => idleRun(engine, pixels));
+  const tools = {
+    glance: createGlance(engine, crop),
+    recognise: createRecognise(engine, crop),
+    pace,
+  };
+  const unopened = splitByAngle(await findStrips(engine, pixels, pace));
+
+  async function nextPage(script: Script): Promise<Page | null> {
+    const strips = unopened.shift();
+    if (!strips) return null;
+    const page = await openPage(strips, script, tools);
+    return 'rows' in page ? page : nextPage(script);
   }
-  const strips = pages.flat();
-  const script = wanted === 'auto' ? await findScript(strips, recognise) : wanted;
-  const recogniser = script === 'Latn' ? 'Deva' : script;
-  const read = (strip: Strip) => readStrip(strip, recogniser, recognise);
-  const rows: Row[] = [];
-  for (const page of pages) {
-    const order = await readingOrder(page, {
-      rightToLeft: script === 'Arab',
-      async isFigures(strip) {
-        const { text } = await recognise(strip, recogniser);
-        return countOf(/\p{Nd}/gu, text) > 0.3 * lettersIn(text);
-      },
-    });
-    for (const strip of [
-      order[0][0],
-      ...[...page].sort((a, b) => b.length * b.chance - a.length * a.chance).slice(0, 5),
-    ]) {
-      if (spanOf(strip) < 1 || !provesWriting(await read(strip))) continue;
-      rows.push(...order);
-      break;
+
+  for (let strips; (strips = unopened.shift());) {
+    const page = await openPage(strips, wanted, tools);
+    if ('rows' in page) {
+      const { script, rows } = page;
+      const nextLine = createNextLine(page, () => nextPage(script), pixels);
+      return { found: 'text', script, ...(await locate(rows, pixels, pace)), nextLine };
+    }
+    if (page.problem) {
+      const rows = strips.map((strip) => [strip]);
+      const { boxes } = await locate(rows, pixels, pace);
+      return { found: 'unreadable', reason: page.problem, boxes };
     }
   }
-  const plain = plainWriting(strips);
-  if (rows.length === 0) {
-    const reason = whyUnreadable(plain);
-    return reason
-      ? { found: 'unreadable', reason, boxes: plain.map((s) => boxOf(s)) }
-      : { found: 'nothing' };
-  }
-  const boxes = rows.map((row) => boxOf(...row));
-  async function nextLine(): Promise<TextLine | null> {
-    for (let row = rows.shift(); row; row = rows.shift()) {
-      const readings: Reading[] = [];
-      for (const strip of row) readings.push(await read(strip));
-      const said = readings.filter(isWorthSaying);
-      if (said.length === 0) continue;
-      return {
-        text: said.map(({ text }) => text).join(' '),
-        box: boxOf(...row),
-        doubtful: said.some(isDoubtful),
-        unclearNumbers: said.flatMap(({ unclearNumbers }) => unclearNumbers),
-      };
-    }
-    return null;
-  }
-  return { found: 'text', script, boxes, cutOff: edgesCut(plain, pixels), nextLine };
+  return { found: 'nothing' };
 }

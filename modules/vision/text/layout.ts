@@ -1,5 +1,6 @@
 import { type Column, findGutters, splitAt } from './columns';
 import { flatten, type Placed } from './flatten';
+import type { Pace } from './pace';
 import type { Strip } from './strip';
 
 /** Strips that are spoken as one line. */
@@ -40,15 +41,15 @@ function intoRows(lines: Placed[]): Row[] {
   return lines.filter((line) => !followers.has(line)).map(rowFrom);
 }
 
-async function arrange(lines: Placed[], writing: Writing): Promise<Row[]> {
+async function arrange(lines: Placed[], writing: Writing, pace: Pace): Promise<Row[]> {
   const isFigures = (column: Column) => writing.isFigures(column[column.length >> 1].strip);
-  for (const gutter of findGutters(lines)) {
+  for (const gutter of await findGutters(lines, pace)) {
     const { above, left, right, below } = splitAt(gutter, lines);
     if (left.length === 0 || right.length === 0) continue;
     if (await isFigures(gutter.sides[writing.rightToLeft ? 0 : 1])) continue;
     const rows: Row[] = [];
     for (const part of [above, ...(writing.rightToLeft ? [right, left] : [left, right]), below]) {
-      rows.push(...(await arrange(part, writing)));
+      rows.push(...(await arrange(part, writing, pace)));
     }
     return rows;
   }
@@ -56,9 +57,10 @@ async function arrange(lines: Placed[], writing: Writing): Promise<Row[]> {
 }
 
 /** A page in reading order: prose column by column, anything else row by row. */
-export function readingOrder(page: Strip[], writing: Writing): Promise<Row[]> {
+export function readingOrder(page: Strip[], writing: Writing, pace: Pace): Promise<Row[]> {
   return arrange(
     flatten(page).sort((a, b) => a.middle - b.middle),
     writing,
+    pace,
   );
 }

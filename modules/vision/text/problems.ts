@@ -1,24 +1,27 @@
 import type { Edge } from '@/ports/vision';
 
-import { shareOf } from './identify';
-import { edgesOf, type Point, spanOf, type Strip, sumOf } from './strip';
+import type { Shares } from './glance';
+import { sumOf } from './lists';
+import { outlineOf, type Point, type Size, spanOf, type Strip, wholeOf } from './strip';
+import { isPlainWriting, SMALL_PRINT } from './trust';
+import type { Word } from './words';
 
-const LEGIBLE_HEIGHT = 10;
+/** In line heights. Less than this may be clutter, and is not worth a complaint. */
+const LEAST_WRITING = 15;
+/** As a share of the picture's height. */
+const WIDEST_SPACE = 0.025;
+const CUT_CERTAINTY = 0.4;
 
-/** Strips that the detector alone is sure of. */
-export function plainWriting(strips: Strip[]): Strip[] {
-  return strips.filter((strip) => strip.chance > 0.8 && spanOf(strip) > 2.5);
-}
-
-export function whyUnreadable(strips: Strip[]) {
+/** For a page of which nothing could be read. Null if it may not be writing at all. */
+export function whyUnreadable(page: Strip[], shares: Shares) {
+  const strips = page.filter(isPlainWriting);
   const amount = sumOf(strips, spanOf);
-  if (amount < 15) return null;
-  if (sumOf(strips, ({ length }) => length) / amount < LEGIBLE_HEIGHT) return 'small';
-  return shareOf('unknown', strips) > 0.3 ? 'unknown-script' : 'blurred';
+  if (amount < LEAST_WRITING) return null;
+  if (shares.unknown > 0.5) return 'unknown-script';
+  return sumOf(strips, ({ length }) => length) / amount < SMALL_PRINT ? 'small' : 'blurred';
 }
 
-export function edgesCut(strips: Strip[], picture: { width: number; height: number }): Edge[] {
-  const points = strips.flatMap((strip) => edgesOf(strip, 0.9, 0.1).flat());
+function edgesPassed(points: Point[], picture: Size): Edge[] {
   const beyond: [Edge, (point: Point) => boolean][] = [
     ['left', ({ x }) => x < 0],
     ['right', ({ x }) => x > picture.width],
@@ -26,4 +29,25 @@ export function edgesCut(strips: Strip[], picture: { width: number; height: numb
     ['bottom', ({ y }) => y > picture.height],
   ];
   return beyond.filter(([, isBeyond]) => points.some(isBeyond)).map(([edge]) => edge);
+}
+
+/** Writing this many heights from an edge may go on beyond it, after a space. */
+function spaceOf(strip: Strip, picture: Size): number {
+  return Math.min(0.5, (WIDEST_SPACE * picture.height) / strip.height);
+}
+
+export function edgesCut(strip: Strip, picture: Size): Edge[] {
+  if (!isPlainWriting(strip)) return [];
+  const space = spaceOf(strip, picture);
+  return edgesPassed(outlineOf(strip, 1 + 2 * space, wholeOf(strip, space)), picture);
+}
+
+/** "₹24" at the picture's edge reads perfectly, and may be ₹240. */
+export function doubtCutWords(words: Word[], strip: Strip, picture: Size): Word[] {
+  const whole = wholeOf(strip, spaceOf(strip, picture));
+  return words.map((word, at) => {
+    const reach = { from: at ? word.from : whole.from, to: words[at + 1] ? word.to : whole.to };
+    if (edgesPassed(outlineOf(strip, 0.6, reach), picture).length === 0) return word;
+    return { ...word, certainty: Math.min(word.certainty, CUT_CERTAINTY) };
+  });
 }

@@ -1,10 +1,11 @@
-import { SCRIPTS } from '@/ports/vision';
-
-import type { ScriptGuess } from './strip';
+import type { Pace } from './pace';
+import type { Tile } from './tiles';
 
 /** The detector marks the core of each line on a grid of cells, this many pixels wide. */
 export const CELL = 2;
-const FIELDS = 11;
+const FIELDS = 8;
+const USUAL_HEIGHT = 24;
+const RUNS_AT_A_TIME = 1024;
 
 /** A few core cells side by side, and what the detector makes of the writing there. */
 export interface Run {
@@ -17,54 +18,62 @@ export interface Run {
   /** Cosine and sine of twice the line's angle: exact, but blind to a half turn. */
   axisX: number;
   axisY: number;
-  /** Roughly from the line's left end to its right. */
-  headingX: number;
-  headingY: number;
   lightInk: number;
-  script: ScriptGuess;
 }
 
-/** Reads the detector's output for a band of the picture that starts at row `top` of cells. */
-export function parseRuns(data: Float32Array, top: number): Run[] {
-  const runs: Run[] = [];
+/** Adds the detector's output for one tile to `rows`, which holds the runs of each row of cells. */
+export async function addRuns(
+  rows: Run[][],
+  data: Float32Array,
+  { own, shown }: Tile,
+  pace: Pace,
+): Promise<void> {
+  const [left, top, width, height] = own.map((pixels) => pixels / CELL);
   for (let at = 0; at < data.length; at += FIELDS) {
-    runs.push({
-      x: data[at],
-      y: data[at + 1] + top,
+    if (at % (FIELDS * RUNS_AT_A_TIME) === 0) await pace();
+    const x = data[at] + shown[0] / CELL;
+    const y = data[at + 1] + shown[1] / CELL;
+    if (x < left || y < top || x >= left + width || y >= top + height) continue;
+    (rows[y] ??= []).push({
+      x,
+      y,
       length: data[at + 2],
       chance: data[at + 3],
-      height: (24 / CELL) * Math.exp(data[at + 4]),
+      height: (USUAL_HEIGHT / CELL) * Math.exp(data[at + 4]),
       axisX: data[at + 5],
       axisY: data[at + 6],
-      headingX: data[at + 7],
-      headingY: data[at + 8],
-      lightInk: data[at + 9],
-      script: SCRIPTS[data[at + 10]] ?? 'unknown',
+      lightInk: data[at + 7],
     });
   }
-  return runs;
 }
 
 /** Gathers runs that touch. They must come in raster order. */
-export function groupRuns(runs: Run[]): Run[][] {
-  const parents = runs.map((_, index) => index);
+export async function groupRuns(runs: Run[], pace: Pace): Promise<Run[][]> {
+  const parents = new Int32Array(runs.length);
   function rootOf(index: number): number {
     while (parents[index] !== index) index = parents[index] = parents[parents[index]];
     return index;
   }
 
-  let above = 0;
-  runs.forEach(({ x, y, length }, index) => {
+  for (let index = 0, above = 0; index < runs.length; index++) {
+    if (index % RUNS_AT_A_TIME === 0) await pace();
+    const { x, y, length } = runs[index];
     const left = runs[index - 1];
-    if (left?.y === y && left.x + left.length === x) parents[index] = rootOf(index - 1);
+    parents[index] = left?.y === y && left.x + left.length === x ? rootOf(index - 1) : index;
     while (runs[above].y < y - 1) above++;
     while (runs[above].y < y && runs[above].x + runs[above].length <= x) above++;
     for (let other = above; runs[other].y < y && runs[other].x < x + length; other++) {
       parents[rootOf(index)] = rootOf(other);
     }
-  });
+  }
 
-  const groups: Record<number, Run[]> = {};
-  runs.forEach((run, index) => (groups[rootOf(index)] ??= []).push(run));
-  return Object.values(groups);
+  const groups = new Map<number, Run[]>();
+  for (let index = 0; index < runs.length; index++) {
+    if (index % RUNS_AT_A_TIME === 0) await pace();
+    const root = rootOf(index);
+    const group = groups.get(root);
+    if (group) group.push(runs[index]);
+    else groups.set(root, [runs[index]]);
+  }
+  return [...groups.values()];
 }

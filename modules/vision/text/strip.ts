@@ -1,15 +1,18 @@
-import type { Box, Script } from '@/ports/vision';
+import type { Box } from '@/ports/vision';
 
 export interface Point {
   x: number;
   y: number;
 }
 
-export interface Knot extends Point {
+export interface Size {
+  width: number;
   height: number;
 }
 
-export type ScriptGuess = Script | 'unknown';
+export interface Knot extends Point {
+  height: number;
+}
 
 /** An unbroken stretch of writing: a line of prose, or one cell in a bill's row. */
 export interface Strip {
@@ -22,36 +25,20 @@ export interface Strip {
   height: number;
   /** That this is writing at all. */
   chance: number;
-  /** From -1, surely upside down, to 1. */
-  upright: number;
   /** The log odds that the ink is lighter than its ground. */
   lightInk: number;
-  /** The share of the strip that looks like each script. */
-  scripts: Partial<Record<ScriptGuess, number>>;
 }
 
-export function sumOf<T>(items: readonly T[], value: (item: T) => number): number {
-  let sum = 0;
-  for (const item of items) sum += value(item);
-  return sum;
-}
-
-/** The item with the highest value; the first of equals. */
-export function bestOf<T>(items: readonly T[], value: (item: T) => number): T {
-  const values = items.map(value);
-  return items[values.indexOf(Math.max(...values))];
+/** A part of a strip, in heights from its left end. */
+export interface Reach {
+  from: number;
+  to: number;
 }
 
 export function rotated({ x, y }: Point, angle: number): Point {
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  const cos = Math.cos(angle);
+  const sin = Math.sin(angle);
   return { x: x * cos - y * sin, y: x * sin + y * cos };
-}
-
-export function centreOf({ spine }: Strip): Point {
-  return {
-    x: sumOf(spine, ({ x }) => x) / spine.length,
-    y: sumOf(spine, ({ y }) => y) / spine.length,
-  };
 }
 
 /** Length in heights, which grows with the number of letters. */
@@ -59,33 +46,48 @@ export function spanOf(strip: Strip): number {
   return strip.length / strip.height;
 }
 
-export function turnedOver(strip: Strip): Strip {
-  const { spine, angle, upright } = strip;
-  return { ...strip, spine: [...spine].reverse(), angle: angle + Math.PI, upright: -upright };
+/** The point `along` heights from the left end, and `below` heights under the spine. */
+export function pointAt(strip: Strip, along: number, below = 0): Point {
+  const { spine, angle } = strip;
+  const at = (along / spanOf(strip)) * (spine.length - 1);
+  const index = Math.max(0, Math.min(spine.length - 2, Math.floor(at)));
+  const before = spine[index];
+  const after = spine[index + 1];
+  const drop = below * (before.height + (after.height - before.height) * (at - index));
+  return {
+    x: before.x + (after.x - before.x) * (at - index) - drop * Math.sin(angle),
+    y: before.y + (after.y - before.y) * (at - index) + drop * Math.cos(angle),
+  };
 }
 
-/** The top and bottom edges, `tall` heights apart and running `margin` heights past each end. */
-export function edgesOf(strip: Strip, tall = 1, margin = 0): [top: Point[], bottom: Point[]] {
-  const { spine } = strip;
-  const last = spine.length - 1;
-  const overhang = (margin / spanOf(strip)) * last;
-  const down = rotated({ x: 0, y: tall / 2 }, strip.angle);
+export function centreOf(strip: Strip): Point {
+  return pointAt(strip, spanOf(strip) / 2);
+}
 
-  function edge(side: number): Point[] {
-    return spine.map((_, index) => {
-      const at = index + overhang * ((2 * index) / last - 1);
-      const before = Math.max(0, Math.min(last - 1, Math.floor(at)));
-      const mix = (key: keyof Knot) =>
-        spine[before][key] + (spine[before + 1][key] - spine[before][key]) * (at - before);
-      const reach = side * mix('height');
-      return { x: mix('x') + reach * down.x, y: mix('y') + reach * down.y };
-    });
+export function turnedOver(strip: Strip): Strip {
+  const { spine, angle } = strip;
+  return { ...strip, spine: [...spine].reverse(), angle: angle + Math.PI };
+}
+
+/** The whole strip, and `margin` heights past each end. */
+export function wholeOf(strip: Strip, margin = 0): Reach {
+  return { from: -margin, to: spanOf(strip) + margin };
+}
+
+/** Evenly spaced points of the top edge, then of the bottom one, `tall` heights apart. */
+export function outlineOf(strip: Strip, tall = 1, { from, to } = wholeOf(strip)): Point[] {
+  const steps = Math.max(1, Math.round(((to - from) / spanOf(strip)) * (strip.spine.length - 1)));
+  const points: Point[] = [];
+  for (const below of [-tall / 2, tall / 2]) {
+    for (let step = 0; step <= steps; step++) {
+      points.push(pointAt(strip, from + ((to - from) * step) / steps, below));
+    }
   }
-  return [edge(-1), edge(1)];
+  return points;
 }
 
 /** The whole pixels that hold the points, as far as they lie in the picture. */
-export function boxAround(points: Point[], picture: { width: number; height: number }): Box {
+export function boxAround(points: Point[], picture: Size): Box {
   function extent(key: keyof Point, limit: number) {
     const values = points.map((point) => point[key]);
     const start = Math.max(0, Math.min(limit - 1, Math.floor(Math.min(...values))));

@@ -1,5 +1,6 @@
+import { sumOf } from './lists';
 import type { Run } from './runs';
-import { type Knot, rotated, type Strip, sumOf } from './strip';
+import { type Knot, rotated, type Strip } from './strip';
 
 // All in line heights.
 const CORE_INSET = 0.15;
@@ -58,18 +59,14 @@ function slice(runs: Run[], angle: number, step: number) {
 /** The strip whose core is these touching runs, in pixels of which `cell` make one cell. */
 export function traceStrip(runs: Run[], cell: number): Strip {
   const area = sumOf(runs, (run) => run.length);
-  const mean = { chance: 0, height: 0, axisX: 0, axisY: 0, headingX: 0, headingY: 0, lightInk: 0 };
-  const scripts: Strip['scripts'] = {};
+  const mean = { chance: 0, height: 0, axisX: 0, axisY: 0, lightInk: 0 };
   for (const run of runs) {
     const share = run.length / area;
     mean.chance += share * run.chance;
     mean.height += share * run.height;
     mean.axisX += share * run.axisX;
     mean.axisY += share * run.axisY;
-    mean.headingX += share * run.headingX;
-    mean.headingY += share * run.headingY;
     mean.lightInk += share * run.lightInk;
-    scripts[run.script] = (scripts[run.script] ?? 0) + share;
   }
 
   const height = Math.max(mean.height, 2);
@@ -89,8 +86,6 @@ export function traceStrip(runs: Run[], cell: number): Strip {
     length: Math.hypot(across, down),
     height: height * cell,
     chance: mean.chance,
-    upright: mean.headingX * Math.cos(axis) + mean.headingY * Math.sin(axis),
     lightInk: mean.lightInk,
-    scripts,
   };
 }
