@@ -34,6 +34,7 @@ export function createDecoder({ onFrame, onFailure, wantsImages = () => true }: 
   let end = 0;
   let discarded = 0;
   let falseImages = { bytes: 0, until: 0 };
+  let summed = { position: -1, length: 0, sum: 0 };
 
   /** The size of the frame at `start`, or 0 if none can begin there. */
   function plausibleSize(): number {
@@ -49,11 +50,23 @@ export function createDecoder({ onFrame, onFailure, wantsImages = () => true }: 
     return plausible ? length + LOOKAHEAD : 0;
   }
 
-  function isIntact(crcAt: number): boolean {
+  /** Goes on from the last call, so that a large picture's sum does not delay a warning. */
+  function sumUpTo(stop: number): number {
+    const position = discarded + start;
+    const earlier = summed.position === position ? summed : undefined;
+    const sum = checksum(buffer.subarray(start + (earlier?.length ?? 0), stop), earlier?.sum);
+    summed = { position, length: stop - start, sum };
+    return sum;
+  }
+
+  function isSuspect(): boolean {
     if (discarded + start >= falseImages.until) falseImages.bytes = 0;
-    const suspect = buffer[start] === FRAME.image && falseImages.bytes > WASTED_BYTES_LIMIT;
-    if (suspect && view.getUint16(crcAt - 2) !== 0xffd9) return false;
-    return checksum(buffer.subarray(start, crcAt)) === view.getUint16(crcAt, true);
+    return buffer[start] === FRAME.image && falseImages.bytes > WASTED_BYTES_LIMIT;
+  }
+
+  function isIntact(crcAt: number): boolean {
+    if (isSuspect() && view.getUint16(crcAt - 2) !== 0xffd9) return false;
+    return sumUpTo(crcAt) === view.getUint16(crcAt, true);
   }
 
   function scan(streamEnded: boolean): void {
@@ -61,7 +74,10 @@ export function createDecoder({ onFrame, onFailure, wantsImages = () => true }: 
       const type = buffer[start];
       const size = KNOWN_TYPES[type] && plausibleSize();
       const unfinished = size > end - start;
-      if (unfinished && !streamEnded) return;
+      if (unfinished && !streamEnded) {
+        if (!isSuspect()) sumUpTo(Math.min(end, start + size - CRC_BYTES));
+        return;
+      }
       if (size === 0 || unfinished) {
         start++;
       } else if (isIntact(start + size - CRC_BYTES)) {

@@ -19,8 +19,8 @@ export const HEADER_BYTES = 5;
 export const CRC_BYTES = 2;
 
 /** The protocol says only "CRC16". CCITT-FALSE over type, length and payload is our assumption. */
-export function checksum(headerAndPayload: Uint8Array): number {
-  return crc16ccitt(headerAndPayload);
+export function checksum(bytes: Uint8Array, ofEarlierBytes?: number): number {
+  return crc16ccitt(bytes, ofEarlierBytes);
 }
 
 export function encodeFrame(type: number, payload: Uint8Array = new Uint8Array()): Uint8Array {
