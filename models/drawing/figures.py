@@ -4,7 +4,8 @@ import string
 from random import Random
 
 CURRENCIES = ("₹", "₹", "₹", "₹", "₹ ", "₹ ", "Rs.", "Rs. ", "Rs ", "$", "-", "@")
-UNITS = ("mg", "ml", "g", "kg", "L", "km", "pcs", "x", "X", "%", "%", "°C", "mm", "AM", "PM")
+UNITS = ("mg", "ml", "g", "kg", "L", "km", "pcs", "x", "X", "%", "%", "%", "°C", "mm", "AM", "PM")
+TAX_CODES = "ABCDEFGHNRSTVXZ"
 MONTHS = ("JAN", "Feb", "MAR", "Apr", "MAY", "Jun", "JUL", "Aug", "SEP", "Oct", "NOV", "Dec")
 
 
@@ -24,6 +25,13 @@ def _amount(rng: Random) -> str:
 
 def price(rng: Random) -> str:
     return (rng.choice(CURRENCIES) if rng.random() < 0.5 else "") + _amount(rng)
+
+
+def cell(rng: Random) -> str:
+    """What stands alone in a bill's column: a price in rupees, an amount, a count or a tax code."""
+    rupees = rng.choice(["₹", "₹", "₹ "]) + _amount(rng)
+    kinds = [rupees, _amount(rng), _number(rng), _digits(rng, 1), rng.choice(TAX_CODES)]
+    return rng.choices(kinds, [9, 6, 2, 2, 1])[0]
 
 
 def _date(rng: Random) -> str:
@@ -46,7 +54,8 @@ def _phone(rng: Random) -> str:
 
 
 def _quantity(rng: Random) -> str:
-    return _number(rng) + rng.choice(["", " "]) + rng.choice(UNITS)
+    fraction = rng.choice(["", "", "", ".00", f".{_digits(rng, rng.randint(1, 3))}"])
+    return _number(rng) + fraction + rng.choice(["", " "]) + rng.choice(UNITS)
 
 
 def _code(rng: Random) -> str:

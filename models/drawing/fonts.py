@@ -28,9 +28,9 @@ LATIN = re.compile(
     r"|Kaushan|Play|Cabin|Dosis|Linux (Libertine|Biolinum) O|Vollkorn$|Courier|Inconsolata|OCR B$"
     r"|DotGothic|Terminus|IBM 3270|IPAGothic|OpenDin|Routed|Oxygen|Anton|Oswald|Montserrat|Archivo"
     r"|Abril|Alfa Slab|Share Tech|Baloo 2|Poppins|Teko|Khand|Rajdhani|Kalam|Mukta|Martel|Rasa"
-    r"|Ubuntu Mono|VT323|Courgette|Exo 2|Bree"
+    r"|Ubuntu Mono|VT323|Courgette|Exo 2|Bree|Spleen|VL Gothic|IPAMincho"
 )
-RECEIPT = re.compile(r"Mono|Courier|Inconsolata|OCR|DotGothic|Terminus|3270|IPAGothic|VT323")
+RECEIPT = re.compile(r"Mono|Courier|Inconsolata|OCR|DotGothic|Terminus|3270|IPA|VT323|Spleen|VL ")
 NASTALIQ = re.compile(r"Nastaliq|Gulzar")
 EVERYDAY = re.compile(r"Noto|Liberation|Nimbus|DejaVu|Lohit|Carlito")
 VARIANT = re.compile(
@@ -127,5 +127,5 @@ def _liking(face: Face, style: Style) -> float:
 
 def choose(rng: Random, script: str, style: Style = "text") -> tuple[Face, ...]:
     """A face for the script, then fall-backs for Latin, the rupee sign and rare letters."""
-    wishes = ((script, ""), ("Latn", ""), ("Latn", "₹"), (script, ""))
+    wishes = ((script, ""), ("Latn", ""), (rng.choice(["Latn", "Deva"]), "₹"), (script, ""))
     return tuple(rng.choices(*_weighted(name, style, needs))[0] for name, needs in wishes)

@@ -28,7 +28,9 @@ def _font(path: str, size: int) -> ImageFont.FreeTypeFont:
     return ImageFont.truetype(path, size, layout_engine=ImageFont.Layout.RAQM)
 
 
-def draw_ink(text: str, faces: Sequence[Face], size: int, tracking: float = 0) -> Ink | None:
+def draw_ink(
+    text: str, faces: Sequence[Face], size: int, tracking: float = 0, rupee_scale: float = 1
+) -> Ink | None:
     """The text at `size` px per em, or None if a glyph is missing. `tracking` is in ems."""
     right_to_left = bool(ARABIC.search(text))
     pieces = []
@@ -36,13 +38,14 @@ def draw_ink(text: str, faces: Sequence[Face], size: int, tracking: float = 0) -
         face = next((face for face in faces if face.covers(piece)), None)
         if face is None:
             return None
-        pieces.append((face.path, piece))
+        scale = rupee_scale if piece == "₹" else 1
+        pieces.append((_font(face.path, round(size * scale)), piece))
     if not tracking:
-        by_face = groupby(pieces, key=lambda piece: piece[0])
-        pieces = [(path, "".join(part for _, part in run)) for path, run in by_face]
+        by_font = groupby(pieces, key=lambda piece: piece[0])
+        pieces = [(font, "".join(part for _, part in run)) for font, run in by_font]
 
     direction = "rtl" if right_to_left else "ltr"
-    runs = [(_font(path, size), run) for path, run in pieces[:: -1 if right_to_left else 1]]
+    runs = pieces[:: -1 if right_to_left else 1]
     widths = [font.getlength(run, direction=direction) + tracking * size for font, run in runs]
     sheet = Image.new("L", (int(sum(widths)) + 2 * size, 4 * size))
     pen, x, baseline = ImageDraw.Draw(sheet), float(size), size * 8 // 3

@@ -5,7 +5,7 @@ import string
 import subprocess
 import tempfile
 import unicodedata
-from collections import Counter
+from collections import Counter, defaultdict
 from functools import cache
 from itertools import accumulate
 from pathlib import Path
@@ -29,6 +29,7 @@ LANGUAGES = {
     "Mlym": ("mal",),
     "Arab": ("urd",),
 }
+RICH_IN_CONJUNCTS = ("Deva", "Beng", "Gujr", "Orya", "Telu", "Knda", "Mlym")
 FULL_STOPS = {"Deva": "।।.", "Beng": "।", "Guru": "।", "Orya": "।।.", "Arab": "۔"}
 URDU_MARKS = str.maketrans(",;?", "،؛؟")
 BRACKETS = ("()", "()", "()", "()", "[]", '""', "''", "“”", "‘’")
@@ -78,6 +79,18 @@ def _vocabulary(language: str, script: str) -> tuple[list[str], list[float]]:
 
 
 @cache
+def _by_conjunct(language: str, script: str) -> tuple[list[list[str]], list[float]]:
+    """Words grouped by the conjuncts in them, with cumulative weights that lift the rare ones."""
+    conjunct = re.compile(f".(?:[{_letter_kinds(script)[2]}].)+")
+    groups = defaultdict(list)
+    for entry in _vocabulary(language, script)[0]:
+        for found in conjunct.findall(entry):
+            groups[found].append(entry)
+    attested = [group for group in groups.values() if len(group) >= 4]
+    return attested, list(accumulate(len(group) ** 0.5 for group in attested))
+
+
+@cache
 def _letter_kinds(script: str) -> tuple[str, str, str]:
     names = {c: unicodedata.name(c) for c in letters(script)}
     return (
@@ -102,13 +115,23 @@ def _invented_word(rng: Random, script: str) -> str:
     return text
 
 
+def _listed_word(rng: Random, script: str) -> str:
+    language = rng.choice(LANGUAGES[script])
+    if script in RICH_IN_CONJUNCTS and rng.random() < 0.2:
+        groups, weights = _by_conjunct(language, script)
+        return min(rng.choices(rng.choices(groups, cum_weights=weights)[0], k=2), key=len)
+    pool, weights = _vocabulary(language, script)
+    return rng.choices(pool, cum_weights=weights)[0]
+
+
 def word(rng: Random, script: str) -> str:
     if script in UNREADABLE or rng.random() < 0.03:
         return _invented_word(rng, script)
     if script in SMALL_WORDS and rng.random() < 0.1:
         return rng.choice(SMALL_WORDS[script].split())
-    pool, weights = _vocabulary(rng.choice(LANGUAGES[script]), script)
-    chosen = rng.choices(pool, cum_weights=weights)[0]
+    chosen = _listed_word(rng, script)
+    if script == "Deva" and rng.random() < 0.05:
+        return re.sub("[कखगजफ](?!़)", r"\g<0>़", chosen, count=1)  # The lists mostly drop this dot.
     if script == "Mlym" and rng.random() < 0.6:
         return chosen.replace("ൌ", "ൗ")  # The list has only the older spelling.
     return chosen.lower() if rng.random() < 0.75 else chosen

@@ -96,7 +96,7 @@ def _till_print(rng: Random, mask: np.ndarray) -> np.ndarray:
 
 def _paint(rng: Random, mask: np.ndarray, style: Style) -> np.ndarray:
     """Ink near 0 on a ground near 1."""
-    if rng.random() < (0.45 if style == "display" else 0.2):
+    if rng.random() < (0.55 if style == "display" else 0.2):
         mask = _spread(mask, rng.uniform(0.6, 1), rng.uniform(0.15, 0.45))
     if style == "receipt":
         mask = _till_print(rng, mask)
@@ -119,18 +119,22 @@ def _paint(rng: Random, mask: np.ndarray, style: Style) -> np.ndarray:
 
 
 def _photograph(rng: Random, picture: np.ndarray, latin: bool, style: Style) -> np.ndarray:
-    least = 9 if latin else 11
+    least = (9 if latin else 11) + (0 if style == "text" else 2.5)
     per_em = least * (36 / least) ** (rng.random() ** 1.4)
     stretch = rng.lognormvariate(0, 0.07) if style == "text" else rng.lognormvariate(-0.03, 0.19)
-    if style == "receipt" and latin and per_em > 18 and rng.random() < 0.2:
-        # Tills print totals at double height or double width.
-        stretch = rng.uniform(0.45, 0.75) if rng.random() < 0.75 else rng.uniform(1.4, 1.9)
+    if style == "receipt" and latin and per_em > 17 and rng.random() < 0.5:
+        # Tills print narrow type, and totals at double height or double width.
+        stretch = rng.uniform(0.45, 0.9) if rng.random() < 0.88 else rng.uniform(1.4, 1.9)
+        per_em /= min(1, stretch)
     height, width = (max(6, round(side * per_em / EM)) for side in picture.shape)
     softness = rng.uniform(0.15, 0.3 + 0.042 * per_em) * EM / per_em
     picture = cv2.GaussianBlur(picture, (0, 0), softness * rng.uniform(0.8, 1.15), None, softness)
     picture = cv2.resize(picture, (round(width * stretch), height), interpolation=cv2.INTER_AREA)
     if rng.random() < 0.15:
         picture += rng.uniform(0.3, 1.2) * (picture - cv2.GaussianBlur(picture, (0, 0), 1.2))
+    if rng.random() < 0.15:
+        light = np.linspace(1, rng.uniform(0.55, 1), picture.shape[1], dtype=np.float32)
+        picture *= light[:: rng.choice([1, -1])]
     contrast = rng.triangular(45, 210, 150)
     grey = rng.uniform(10, 235 - contrast) + contrast * picture
     grey += rng.uniform(0, 0.05) * contrast * _grain(rng, grey.shape)

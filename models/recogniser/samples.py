@@ -10,7 +10,7 @@ from typing import NamedTuple
 import cv2
 import numpy as np
 
-from drawing import fonts, words
+from drawing import figures, fonts, words
 from drawing.ink import Ink, draw_ink
 from drawing.scripts import READABLE, UNREADABLE
 from recogniser import crops
@@ -18,9 +18,9 @@ from recogniser.alphabet import UNKNOWN_WORD, label_of
 
 WRITERS = {"text": words.prose, "display": words.heading, "receipt": words.receipt_row}
 STYLES: tuple[fonts.Style, ...] = ("text", "display", "receipt")
-STYLE_SHARES = {"Latn": (36, 30, 34), "Deva": (62, 33, 5)}
+STYLE_SHARES = {"Latn": (28, 32, 40), "Deva": (54, 42, 4)}
 OTHER_STYLE_SHARES = (78, 11, 11)
-KINDS = {"readable": 92, "foreign": 4, "upside-down": 2.5, "clutter": 1.5}
+KINDS = {"readable": 85, "cell": 8, "foreign": 3.5, "upside-down": 2, "clutter": 1.5}
 NON_LATIN = re.compile("[\u0600-\u1fff\u3000-\uabff]")
 WIDTH_RATIO, NARROWEST = 1.25, 1.9
 
@@ -36,14 +36,20 @@ def _write(rng: Random, script: str, kind: str) -> tuple[str, Ink | None, fonts.
     if kind == "foreign":
         source = rng.choice([s for s in READABLE + UNREADABLE if s not in (script, "Latn")])
     else:
-        source = "Latn" if rng.random() < (0.48 if script == "Deva" else 0.12) else script
+        latin_share = 0.7 if kind == "cell" else 0.4 if script == "Deva" else 0.1
+        source = "Latn" if rng.random() < latin_share else script
     style = rng.choices(STYLES, STYLE_SHARES.get(source, OTHER_STYLE_SHARES))[0]
     writer = WRITERS[style] if rng.random() < 0.65 else words.line
     length = rng.randint(1, 55 if style == "text" and rng.random() < 0.12 else 24)
-    text = (writer if kind == "readable" else words.heading)(rng, source, length)
-    spaced = source == "Latn" and style != "text" and rng.random() < 0.15
-    tracking = rng.uniform(-0.04, 0.18) if spaced else 0
-    return text, draw_ink(text, fonts.choose(rng, source, style), crops.EM, tracking), style
+    if kind == "cell":
+        text = figures.cell(rng)
+    else:
+        text = (writer if kind == "readable" else words.heading)(rng, source, length)
+    spaced = source == "Latn" and style != "text" and rng.random() < 0.3
+    tracking = rng.triangular(-0.08, 0.2, -0.05) if spaced else 0
+    rupee_scale = rng.choice([0.75, 0.875, 1, 1, 1, 1.125])  # It often comes from another font.
+    faces = fonts.choose(rng, source, style)
+    return text, draw_ink(text, faces, crops.EM, tracking, rupee_scale), style
 
 
 def samples(rng: Random, script: str) -> Iterator[Sample]:
@@ -54,7 +60,7 @@ def samples(rng: Random, script: str) -> Iterator[Sample]:
         if ink is None:
             continue
         picture = crops.crop(rng, ink, neighbour, not NON_LATIN.search(text), style)
-        if kind == "readable":
+        if kind in ("readable", "cell"):
             neighbour = ink
             yield Sample(picture, label_of(text))
         else:

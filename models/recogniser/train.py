@@ -18,6 +18,7 @@ from recogniser.samples import batches
 from recogniser.soap import Soap
 
 SPAN = 130
+HEAVIEST_LINE = 8
 WARM_UP = 40
 SAVE_EVERY = 100
 
@@ -26,17 +27,25 @@ def make_optimiser(network: Recogniser, rate: float) -> Soap:
     named = {name: part for name, part in network.named_parameters() if part.requires_grad}
     gates = [named.pop(name) for name in list(named) if ".weight_" in name]
     kernels = [named.pop(name) for name in list(named) if name.startswith("shapes")]
-    groups = [{"params": gates, "blocks": 4}, {"params": kernels, "lr": rate / 3}]
-    return Soap([*groups, {"params": list(named.values())}], rate)
+    # The rates follow the sizes of the weights, which differ fiftyfold.
+    groups = [
+        {"params": gates, "blocks": 4},
+        {"params": kernels, "lr": rate / 5},
+        {"params": [named.pop("classes.weight")], "lr": rate * 4},
+        {"params": list(named.values())},
+    ]
+    return Soap(groups, rate)
 
 
 def ctc_loss(logits: Tensor, spellings: list[list[int]]) -> Tensor:
     targets = torch.tensor([symbol for spelling in spellings for symbol in spelling]).long()
     steps, lengths = [len(logits)] * len(spellings), [len(spelling) for spelling in spellings]
-    total = nn.functional.ctc_loss(
-        logits.log_softmax(2), targets, steps, lengths, reduction="sum", zero_infinity=True
+    losses = nn.functional.ctc_loss(
+        logits.log_softmax(2), targets, steps, lengths, reduction="none", zero_infinity=True
     )
-    return total / (2 * SPAN)
+    # A few lines come out illegible, and would otherwise drown the rest.
+    weights = (HEAVIEST_LINE / losses.detach().clamp(min=HEAVIEST_LINE)) ** 0.75
+    return (weights * losses).sum() / (2 * SPAN)
 
 
 def borrow_shapes(network: Recogniser, lender: Recogniser) -> None:
