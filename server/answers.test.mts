@@ -3,9 +3,9 @@ import { test } from 'node:test';
 
 import { createI18n } from '@/i18n';
 
-import { describe, recognise } from './answers';
 import { cannedObject, createCannedVision } from '../dev/standIns/cannedVision';
 import { createManualClock } from '../dev/standIns/manualClock';
+import { describe, recognise } from './answers';
 
 const PICTURE = { jpeg: new Uint8Array(), width: 640, height: 480 };
 const t = createI18n().getFixedT('en');

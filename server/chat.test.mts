@@ -3,10 +3,10 @@ import { after, mock, test } from 'node:test';
 
 import { toPicture } from '@/glasses/picture';
 
+import { startLoopback } from '../modules/remote/loopback.mts';
 import { clientOf, healthOf, post, scene, UNHURRIED } from './calling.mts';
 import { createChat } from './chat';
 import { startServer } from './index';
-import { startLoopback } from '../modules/remote/loopback.mts';
 
 const IN_HINDI = 'मेज़ पर एक कप रखा है। पीछे EXIT लिखा है।';
 const CUP = toPicture(scene('cup'));

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { type Language, LANGUAGES } from '@/i18n/languages';
 import type { Picture } from '@/ports/vision';
 
-import type { Settings } from './settings';
 import { readJson } from '../modules/remote/readJson';
+import type { Settings } from './settings';
 
 /** Indian scripts take several tokens a word. */
 const MOST_TOKENS = 400;

@@ -1,8 +1,8 @@
 import { Option } from 'commander';
 
+import { createTool } from '../scripts/lib/tool';
 import { startServer } from '.';
 import { checkSettings, type GivenSettings } from './settings';
-import { createTool } from '../scripts/lib/tool';
 
 const usual = checkSettings({});
 const OPTIONS = [

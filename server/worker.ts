@@ -6,9 +6,9 @@ import { createI18n, type Translate } from '@/i18n';
 import type { Language } from '@/i18n/languages';
 import type { Picture, Script } from '@/ports/vision';
 
-import { describe, recognise } from './answers';
 import { createLocalVision } from '../modules/vision';
 import { createNodeHost } from '../modules/vision/nodeHost';
+import { describe, recognise } from './answers';
 
 export type Job = {
   picture: Picture;

@@ -22,7 +22,7 @@ export interface Table {
   sortedKeys: string[];
 }
 
-export interface Lexicon {
+interface Lexicon {
   spelled: Table[];
   /** Words borrowed from another script, by the script that they are heard in. */
   borrowed: Partial<Record<Script, Table>>;
