@@ -1,6 +1,8 @@
 import type { Placed } from './flatten';
 import { bestOf, sumOf } from './lists';
 import type { Pace } from './pace';
+import { partOf, spanOf } from './strip';
+import type { Read, Word } from './words';
 
 /** Lines set one under another, from the top. */
 export type Column = Placed[];
@@ -16,9 +18,14 @@ export interface Gutter {
 // In line heights.
 const WIDEST_PITCH = 2.6;
 const NARROWEST_COLUMN = 5;
+/** A strip may end this far beyond its letters. */
+const OVERSHOOT = 0.25;
+/** From the middle of a word's last letter to the middle of the next word's first. */
+const WIDEST_SPACE = 0.9;
 const LEANS = Array.from({ length: 21 }, (_, step) => (step - 10) * 0.025);
 
 const widthOf = ({ left, right }: Placed) => right - left;
+const isSameSize = (a: Placed, b: Placed) => Math.abs(Math.log(a.height / b.height)) < 0.3;
 const widestOf = (column: Column) => Math.max(...column.map(widthOf));
 
 /** The strips in the nearest row below (`step` 1) or above (-1) that overlap `lines[index]`. */
@@ -40,7 +47,7 @@ function neighbours(lines: Placed[], index: number, step: number): number[] {
 /** Running text fills its measure, which a list of items does not. */
 function isFilled(column: Column): boolean {
   const widest = widestOf(column);
-  const full = column.slice(0, -1).filter((line) => widthOf(line) > 0.7 * widest);
+  const full = column.slice(0, -1).filter((line) => widthOf(line) > 0.62 * widest);
   return (
     column.length > 1 &&
     widest > NARROWEST_COLUMN * column[0].height &&
@@ -57,7 +64,7 @@ async function findColumns(lines: Placed[], pace: Pace): Promise<Column[]> {
       above !== undefined &&
       others.length === 0 &&
       neighbours(lines, above, 1).every((below) => below === index) &&
-      Math.abs(Math.log(line.height / lines[above].height)) < 0.3;
+      isSameSize(line, lines[above]);
     stacks[index] = follows ? stacks[above] : [];
     stacks[index].push(line);
   }
@@ -68,8 +75,12 @@ function gutterBetween(left: Column, right: Column): Gutter[] {
   const level = (a: Column, b: Column) => a[0].middle < b[b.length - 1].middle;
   if (left[0].right > right[0].left || !level(left, right) || !level(right, left)) return [];
   const lanes = LEANS.map((lean): Gutter => {
-    const from = Math.max(...left.map((line) => line.right - lean * line.middle));
-    const to = Math.min(...right.map((line) => line.left - lean * line.middle));
+    const from = Math.max(
+      ...left.map((line) => line.right - OVERSHOOT * line.height - lean * line.middle),
+    );
+    const to = Math.min(
+      ...right.map((line) => line.left + OVERSHOOT * line.height - lean * line.middle),
+    );
     return { x: (from + to) / 2, lean, width: to - from, sides: [left, right] };
   });
   const widest = bestOf(lanes, ({ width, lean }) => width - Math.abs(lean) * 2 * left[0].height);
@@ -91,14 +102,39 @@ export async function findGutters(lines: Placed[], pace: Pace): Promise<Gutter[]
   return gutters.sort((a, b) => a.width - b.width);
 }
 
+/** The two lines that the detector ran together across a gutter at `x`; null if it is one line. */
+function parted(line: Placed, x: number, words: Word[]): Placed[] | null {
+  const { strip } = line;
+  const along = (x - line.left) / strip.height;
+  const next = words.findIndex(({ from }) => from > along);
+  if (next < 1 || words[next - 1].to > Math.min(along, words[next].from - WIDEST_SPACE))
+    return null;
+  return [
+    { ...line, right: x, strip: partOf(strip, { from: 0, to: along - OVERSHOOT }) },
+    { ...line, left: x, strip: partOf(strip, { from: along + OVERSHOOT, to: spanOf(strip) }) },
+  ];
+}
+
 /** A gutter runs up and down until a line, such as a heading, lies across it. */
-export function splitAt({ x, lean, sides }: Gutter, lines: Placed[]) {
-  const isLeft = (line: Placed) => line.right <= x + lean * line.middle;
-  const isRight = (line: Placed) => line.left >= x + lean * line.middle;
+export async function splitAt({ x, lean, sides }: Gutter, page: Placed[], read: Read) {
+  const gutterAt = ({ middle }: Placed) => x + lean * middle;
+  const isLeft = (line: Placed) => line.right - OVERSHOOT * line.height <= gutterAt(line);
+  const isRight = (line: Placed) => line.left + OVERSHOOT * line.height >= gutterAt(line);
+  const lines = [...page];
+
+  async function firstUnbroken(crossing: Placed[]): Promise<Placed | undefined> {
+    for (const line of crossing) {
+      const isBody = isSameSize(line, sides[0][0]);
+      const parts = isBody && parted(line, gutterAt(line), await read(line.strip));
+      if (!parts) return line;
+      lines.splice(lines.indexOf(line), 1, ...parts);
+    }
+  }
+
   const level = Math.max(sides[0][0].middle, sides[1][0].middle);
   const across = lines.filter((line) => !isLeft(line) && !isRight(line));
-  const over = across.filter(({ middle }) => middle < level).at(-1);
-  const under = across.find(({ middle }) => middle >= level);
+  const over = await firstUnbroken(across.filter(({ middle }) => middle < level).reverse());
+  const under = await firstUnbroken(across.filter(({ middle }) => middle >= level));
   const top = over ? Math.min(level, over.middle + over.height / 2) : -Infinity;
   const bottom = under ? Math.max(level, under.middle - under.height / 2) : Infinity;
   const beside = lines.filter(({ middle }) => middle >= top && middle <= bottom);

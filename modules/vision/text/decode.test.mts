@@ -35,6 +35,10 @@ test('a word in another script leaves a gap, and lowers the confidence', () => {
   assert.deepEqual([textOf(words), confidenceOf(words)], ['exit …', 0.5]);
 });
 
+test('a capital I that looks like l is put right, and real words are left alone', () => {
+  assert.equal(textOf(decode('ltem (lndia) ltd litre')), 'Item (India) ltd litre');
+});
+
 test('Urdu is turned into reading order, but not its numbers or Latin words', () => {
   const seen = (word: string) => [...word].reverse().join('');
   assert.equal(

@@ -1,10 +1,10 @@
 import type { Reach } from './strip';
-import { GAP, type Word } from './words';
+import { UNREAD, type Word } from './words';
 
 /** A recogniser's sign for a word that is upside down or in a script not its own. */
 const FOREIGN = '\ufffd';
-/** Such a word counts as this many misread symbols. */
-const FOREIGN_CHANCES = [0, 0, 0, 0];
+/** Sans-serif type draws "I" as "l", but no word starts like "ltem" or "lndia". */
+const CAPITAL_I = /^([("']?)l(?=[cdfmnrs]|t(?![dr]))/;
 
 /** Greedy CTC over the steps of a crop that showed `reach` of its strip. */
 export function decodeLine(
@@ -38,7 +38,7 @@ export function decodeLine(
     .filter(({ text }) => text)
     .map((word) =>
       word.text.includes(FOREIGN)
-        ? { ...word, text: GAP, chances: FOREIGN_CHANCES, certainty: 0 }
-        : word,
+        ? { ...UNREAD, from: word.from, to: word.to }
+        : { ...word, text: word.text.replace(CAPITAL_I, '$1I') },
     );
 }

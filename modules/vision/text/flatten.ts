@@ -1,5 +1,5 @@
-import { bestOf, sumOf } from './lists';
-import { centreOf, rotated, spanOf, type Strip, turnedOver } from './strip';
+import { bestOf, ranked, sumOf } from './lists';
+import { centreOf, evidenceOf, rotated, spanOf, type Strip, turnedOver } from './strip';
 
 /** Where a strip lies on its page, once the page is upright and seen head-on. */
 export interface Placed {
@@ -11,19 +11,32 @@ export interface Placed {
 }
 
 const SAME_PAGE = Math.cos(Math.PI / 6);
+/** A strip of fewer heights, such as one digit, shows too little of its angle. */
+const STUB = 1.6;
+
+/** A stub laid along `angle`. */
+function aligned(strip: Strip, angle: number): Strip {
+  const { length, height } = strip;
+  const centre = centreOf(strip);
+  const spine = [-0.5, 0.5].map((end) => {
+    const { x, y } = rotated({ x: end * length, y: 0 }, angle);
+    return { x: centre.x + x, y: centre.y + y, height };
+  });
+  return { ...strip, spine, angle };
+}
 
 /** Sorts strips into pages, in each of which all run one way. The fullest page is first. */
 export function splitByAngle(strips: Strip[]): Strip[][] {
   const pages: Strip[][] = [];
   for (let rest = strips; rest.length > 0;) {
-    const { angle } = bestOf(rest, spanOf);
+    const { angle } = bestOf(rest, (strip) => evidenceOf(strip) / strip.height);
+    rest = rest.map((strip) => (spanOf(strip) < STUB ? aligned(strip, angle) : strip));
     const agreement = (strip: Strip) => Math.cos(strip.angle - angle);
     const page = rest.filter((strip) => Math.abs(agreement(strip)) >= SAME_PAGE);
     pages.push(page.map((strip) => (agreement(strip) < 0 ? turnedOver(strip) : strip)));
     rest = rest.filter((strip) => Math.abs(agreement(strip)) < SAME_PAGE);
   }
-  const extent = (page: Strip[]) => sumOf(page, ({ length }) => length);
-  return pages.sort((a, b) => extent(b) - extent(a));
+  return ranked(pages, (page) => sumOf(page, evidenceOf));
 }
 
 /** Undoes a page's tilt, and the fanning of its lines when it is seen from one side. */

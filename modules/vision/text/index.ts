@@ -12,7 +12,7 @@ import { openPage, type Page } from './page';
 import { doubtCutWords, edgesCut } from './problems';
 import { createRecognise, modelOf } from './recognise';
 import { boxAround, outlineOf, type Size } from './strip';
-import { joinVerdicts, judge } from './trust';
+import { type Cell, judgeRow } from './trust';
 import { GAP } from './words';
 
 export async function loadText(engine: Engine): Promise<void> {
@@ -38,12 +38,12 @@ async function locate(rows: Row[], picture: Size, pace: Pace) {
 }
 
 async function readRow(page: Page, row: Row, picture: Size): Promise<TextLine | null> {
-  const verdicts = [];
+  const cells: Cell[] = [];
   for (const strip of row) {
-    const verdict = judge(strip, doubtCutWords(await page.read(strip), strip, picture));
-    if (verdict) verdicts.push(verdict);
+    cells.push({ strip, words: doubtCutWords(await page.read(strip), strip, picture) });
   }
-  return verdicts.length ? { ...joinVerdicts(verdicts), box: boxOf(row, picture) } : null;
+  const verdict = judgeRow(cells);
+  return verdict && { ...verdict, box: boxOf(row, picture) };
 }
 
 /** Gives the lines of one page after another. Illegible lines in succession make one gap. */

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { splitByAngle } from './flatten';
 import { readingOrder } from './layout';
 import { type Point, rotated, type Strip } from './strip';
+import { UNREAD } from './words';
 
 const HEIGHT = 20;
 type Print = [text: string, left: number, right: number, row: number];
@@ -27,13 +28,18 @@ function stripOf([, left, right, row]: Print, view: View): Strip {
 
 async function order(prints: Print[], view: View, rightToLeft = false): Promise<string[]> {
   const texts = new Map(prints.map((print) => [stripOf(print, view), print[0]]));
-  const isFigures = async (strip: Strip) => texts.get(strip)!.startsWith('₹');
+  // Words are 10 heights long and 1.5 apart, as columns and gutters are.
+  const read = async (strip: Strip) =>
+    texts
+      .get(strip)!
+      .split(' ')
+      .map((text, at) => ({ ...UNREAD, text, from: 11.5 * at, to: 11.5 * at + 10 }));
   const rows = await readingOrder(
     [...texts.keys()].reverse(),
-    { rightToLeft, isFigures },
+    { rightToLeft, read },
     async () => {},
   );
-  return rows.map((row) => row.map((strip) => texts.get(strip)).join(' '));
+  return rows.map((row) => row.map((strip) => texts.get(strip) ?? 'part').join(' '));
 }
 
 function column(name: string, left: number, right: number): Print[] {
@@ -46,9 +52,9 @@ for (const [name, view] of Object.entries(VIEWS)) {
   test(`a heading, three columns and a footer are read in order, ${name}`, async () => {
     const page: Print[] = [
       ['heading', 40, 620, 0],
-      ...column('a', 0, 200),
-      ...column('b', 230, 430),
-      ...column('c', 460, 660),
+      ...column('first', 0, 200),
+      ...column('second', 230, 430),
+      ...column('third', 460, 660),
       ['footer', 0, 600, 7],
     ];
     assert.deepEqual(await order(page, view), textsOf(page));
@@ -62,11 +68,22 @@ for (const [name, view] of Object.entries(VIEWS)) {
 }
 
 test('Urdu starts with the right-hand column', async () => {
-  const [left, right] = [column('a', 0, 200), column('b', 230, 430)];
+  const [left, right] = [column('first', 0, 200), column('second', 230, 430)];
   assert.deepEqual(
     await order([...left, ...right], VIEWS.tilted, true),
     textsOf([...right, ...left]),
   );
+});
+
+test('two lines that were run together across a gutter are parted', async () => {
+  const [left, right] = [column('left', 0, 200), column('right', 230, 430)];
+  const page: Print[] = [['two lines', 0, 430, 0], ...left, ...right];
+  assert.deepEqual(await order(page, VIEWS.tilted), [
+    'part',
+    ...textsOf(left),
+    'part',
+    ...textsOf(right),
+  ]);
 });
 
 test('short labels stay with their values', async () => {
@@ -87,6 +104,6 @@ test('short labels stay with their values', async () => {
 
 test('writing up the margin is a page of its own, after the main one', () => {
   const margin = stripOf(['margin', 0, 400, 0], VIEWS.sideways);
-  const body = column('a', 0, 200).map((print) => stripOf(print, VIEWS.tilted));
+  const body = column('first', 0, 200).map((print) => stripOf(print, VIEWS.tilted));
   assert.deepEqual(splitByAngle([margin, ...body]), [body, [margin]]);
 });

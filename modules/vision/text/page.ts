@@ -8,9 +8,9 @@ import type { Pace } from './pace';
 import { whyUnreadable } from './problems';
 import { readStrip } from './read';
 import { type Recognise, type Recogniser, recogniserFor } from './recognise';
-import { spanOf, type Strip, turnedOver } from './strip';
+import { evidenceOf, spanOf, type Strip, turnedOver } from './strip';
 import { provesWriting, SURE } from './trust';
-import { confidenceOf, countOf, lettersIn, type Word } from './words';
+import { confidenceOf, type Read, type Word } from './words';
 
 interface Tools {
   glance: Glance;
@@ -22,16 +22,18 @@ interface Tools {
 export interface Page {
   script: Script;
   rows: Row[];
-  read(strip: Strip): Promise<Word[]>;
+  read: Read;
 }
 
 /** So many of the longest strips speak for the page. */
 const SAMPLED = 6;
 /** An unsure reading is thrown away when less of its strip looks like a script being read. */
 const LEAST_FAMILIAR = 0.1;
+/** In line heights. */
+const SHORTEST_GLANCE = 2.5;
 
 /** Reads each strip only once. */
-function createRead(own: Recogniser, { glance, recognise }: Tools): Page['read'] {
+function createRead(own: Recogniser, { glance, recognise }: Tools): Read {
   const known = new Map<Strip, Word[]>();
 
   async function read(strip: Strip): Promise<Word[]> {
@@ -40,7 +42,7 @@ function createRead(own: Recogniser, { glance, recognise }: Tools): Page['read']
     const recognisers: Recogniser[] = shares ? [own, 'Deva'] : [own];
     if (shares && shares[own] < 0.2 * (shares.Latn + shares.Deva)) recognisers.reverse();
     const words = await readStrip(strip, recognisers, recognise);
-    if (confidenceOf(words) >= SURE) return words;
+    if (confidenceOf(words) >= SURE || spanOf(strip) < SHORTEST_GLANCE) return words;
     shares ??= await looks();
     return Math.max(shares[own], shares.Latn + shares.Deva) < LEAST_FAMILIAR ? [] : words;
   }
@@ -60,19 +62,14 @@ export async function openPage(
 ): Promise<Page | { problem: ReturnType<typeof whyUnreadable> }> {
   const { glance, recognise, pace } = tools;
   if (found.every((strip) => spanOf(strip) < 1)) return { problem: null };
-  let strips = ranked(found, ({ length, chance }) => length * chance ** 4);
+  let strips = ranked(found, evidenceOf);
   const { upsideDown, shares } = await findWayUp(strips.slice(0, SAMPLED), glance, recognise);
   if (upsideDown) strips = strips.map(turnedOver);
   const sample = strips.slice(0, SAMPLED);
   const script = await findScript(sample, shares, wanted, recognise);
   const read = createRead(recogniserFor(script), tools);
 
-  async function isFigures(strip: Strip): Promise<boolean> {
-    const words = await read(strip);
-    return countOf(/\p{Nd}/gu, words) > 0.3 * lettersIn(words);
-  }
-
-  const rows = await readingOrder(strips, { rightToLeft: script === 'Arab', isFigures }, pace);
+  const rows = await readingOrder(strips, { rightToLeft: script === 'Arab', read }, pace);
   // The first row is wanted next anyway.
   for (const strip of [rows[0][0], ...sample]) {
     if (provesWriting(strip, await read(strip))) return { script, rows, read };

@@ -9,7 +9,7 @@ import type { Word } from './words';
 /** In line heights. Less than this may be clutter, and is not worth a complaint. */
 const LEAST_WRITING = 15;
 /** As a share of the picture's height. */
-const WIDEST_SPACE = 0.025;
+const WIDEST_SPACE = 0.03;
 const CUT_CERTAINTY = 0.4;
 
 /** For a page of which nothing could be read. Null if it may not be writing at all. */
@@ -33,7 +33,7 @@ function edgesPassed(points: Point[], picture: Size): Edge[] {
 
 /** Writing this many heights from an edge may go on beyond it, after a space. */
 function spaceOf(strip: Strip, picture: Size): number {
-  return Math.min(0.5, (WIDEST_SPACE * picture.height) / strip.height);
+  return Math.min(0.6, (WIDEST_SPACE * picture.height) / strip.height);
 }
 
 export function edgesCut(strip: Strip, picture: Size): Edge[] {

@@ -6,33 +6,36 @@ import { SURE } from './trust';
 import { vote } from './vote';
 import { confidenceOf, isNumber, lettersIn, type Word } from './words';
 
-const SECOND_LOOKS: Partial<Framing>[] = [
+const SECOND_LOOKS = [
   { tall: 1.2, margin: 0.25, stretch: 1.15 },
   { tall: 1.6, stretch: 1.1 },
 ];
-/** Beyond these log odds, the detector is believed on which colour is the ink. */
-const PLAIN_INK = 3;
+/** For condensed, wide and outlined letters. */
+const ODD_TYPE: Partial<Framing>[] = [{ stretch: 1.5 }, { stretch: 0.7 }, { negative: true }];
+const POOR = 0.88;
+const STRAY = /^[^\p{L}\p{N}₹…]+$/u;
 const SETTLED_WORD = 0.75;
 const SETTLED_NUMBER = 0.97;
 /** Line heights shown on each side of a word that is read again. */
 const CONTEXT = 1.5;
 
-/** Tries recognisers, and the other colour as ink, until one is sure. */
+/** Tries each recogniser until one is sure, and other framings if the best reads poorly. */
 async function firstLook(strip: Strip, recognisers: Recogniser[], recognise: Recognise) {
-  const tries = [];
-  for (const negative of Math.abs(strip.lightInk) < PLAIN_INK ? [false, true] : [false]) {
-    for (const recogniser of recognisers) {
-      const look = {
-        recogniser,
-        negative,
-        words: await recognise(strip, recogniser, { negative }),
-      };
-      if (confidenceOf(look.words) >= SURE) return look;
-      tries.push(look);
-    }
-  }
+  const tries: { recogniser: Recogniser; framing: Partial<Framing>; words: Word[] }[] = [];
   // A reading that drops the hard letters is confident, but no better.
-  return bestOf(tries, ({ words }) => confidenceOf(words) + 0.1 * Math.log(1 + lettersIn(words)));
+  const best = () =>
+    bestOf(tries, ({ words }) => confidenceOf(words) + 0.1 * Math.log(1 + lettersIn(words)));
+
+  for (const recogniser of recognisers) {
+    tries.push({ recogniser, framing: {}, words: await recognise(strip, recogniser) });
+    if (confidenceOf(best().words) >= SURE) return best();
+  }
+  const { recogniser } = best();
+  for (const framing of ODD_TYPE) {
+    if (confidenceOf(best().words) >= POOR) break;
+    tries.push({ recogniser, framing, words: await recognise(strip, recogniser, framing) });
+  }
+  return best();
 }
 
 function isSettled(word: Word): boolean {
@@ -51,7 +54,7 @@ export async function readStrip(
   recognisers: Recogniser[],
   recognise: Recognise,
 ): Promise<Word[]> {
-  const { recogniser, negative, words } = await firstLook(strip, recognisers, recognise);
+  const { recogniser, framing, words } = await firstLook(strip, recognisers, recognise);
 
   async function settle(start: number, end: number): Promise<Word[]> {
     const spaceBefore = (at: number) => (words[at - 1].to + words[at].from) / 2;
@@ -59,8 +62,9 @@ export async function readStrip(
     const to = end < words.length ? spaceBefore(end) : Infinity;
     const readings = [words.slice(start, end)];
     for (const look of SECOND_LOOKS) {
-      const framing = { ...look, negative, from: from - CONTEXT, to: to + CONTEXT };
-      const reading = within({ from, to }, await recognise(strip, recogniser, framing));
+      const stretch = look.stretch * (framing.stretch ?? 1);
+      const other = { ...framing, ...look, stretch, from: from - CONTEXT, to: to + CONTEXT };
+      const reading = within({ from, to }, await recognise(strip, recogniser, other));
       if (reading) readings.push(reading);
     }
     return vote(readings);
@@ -72,5 +76,6 @@ export async function readStrip(
     if (end > start) settled.push(...(await settle(start, end)));
     else settled.push(words[end++]);
   }
-  return settled;
+  // An emblem or a border is read as an unsure sign.
+  return settled.filter((word) => word.certainty >= 0.4 || !STRAY.test(word.text));
 }

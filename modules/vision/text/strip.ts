@@ -46,6 +46,11 @@ export function spanOf(strip: Strip): number {
   return strip.length / strip.height;
 }
 
+/** How much writing the strip stands for. */
+export function evidenceOf({ length, chance }: Strip): number {
+  return length * chance ** 4;
+}
+
 /** The point `along` heights from the left end, and `below` heights under the spine. */
 export function pointAt(strip: Strip, along: number, below = 0): Point {
   const { spine, angle } = strip;
@@ -67,6 +72,13 @@ export function centreOf(strip: Strip): Point {
 export function turnedOver(strip: Strip): Strip {
   const { spine, angle } = strip;
   return { ...strip, spine: [...spine].reverse(), angle: angle + Math.PI };
+}
+
+export function partOf(strip: Strip, { from, to }: Reach): Strip {
+  const { height, spine } = strip;
+  const step = (to - from) / (spine.length - 1);
+  const knots = spine.map((_, at) => ({ ...pointAt(strip, from + at * step), height }));
+  return { ...strip, spine: knots, length: (to - from) * height };
 }
 
 /** The whole strip, and `margin` heights past each end. */

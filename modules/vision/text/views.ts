@@ -1,6 +1,6 @@
 import { sumOf } from './lists';
 import type { Pace } from './pace';
-import { centreOf, type Point, rotated, type Strip } from './strip';
+import { centreOf, evidenceOf, type Point, rotated, type Strip } from './strip';
 
 interface Found extends Point {
   strip: Strip;
@@ -10,10 +10,6 @@ function liesOn(part: Found, whole: Found): boolean {
   const { angle, length, height } = whole.strip;
   const { x, y } = rotated({ x: part.x - whole.x, y: part.y - whole.y }, -angle);
   return Math.abs(x) < length / 2 && Math.abs(y) < 0.4 * height;
-}
-
-function evidenceOf({ strip }: Found): number {
-  return strip.length * strip.chance ** 4;
 }
 
 /**
@@ -26,7 +22,7 @@ export async function mergeViews(close: Strip[], distant: Strip[], pace: Pace): 
   for (const large of distant.map(locate)) {
     await pace();
     const rivals = kept.filter((other) => liesOn(other, large) || liesOn(large, other));
-    if (sumOf(rivals, evidenceOf) > evidenceOf(large)) continue;
+    if (sumOf(rivals, ({ strip }) => evidenceOf(strip)) > evidenceOf(large.strip)) continue;
     const parts = rivals.filter(({ strip }) => strip.height > 0.5 * large.strip.height);
     kept = [...kept.filter((other) => !parts.includes(other)), large];
   }

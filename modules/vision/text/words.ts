@@ -1,5 +1,5 @@
 import { sumOf } from './lists';
-import type { Reach } from './strip';
+import type { Reach, Strip } from './strip';
 
 /** Stands for writing that is there but could not be read. */
 export const GAP = '…';
@@ -12,6 +12,11 @@ export interface Word extends Reach {
   /** Roughly the chance that the whole word is right. */
   certainty: number;
 }
+
+export type Read = (strip: Strip) => Promise<Word[]>;
+
+/** It counts as a few misread symbols. */
+export const UNREAD: Word = { text: GAP, chances: [0, 0, 0, 0], certainty: 0, from: 0, to: 0 };
 
 const LEFT_TO_RIGHT =
   /[A-Za-z\p{Nd}₹](?:[A-Za-z\p{Nd}%]|[.,:/-](?=[A-Za-z\p{Nd}])|(?<=[A-Za-z]) (?=[A-Za-z]))*|[^]/gu;
@@ -26,7 +31,9 @@ function inReadingOrder(seen: string): string {
 }
 
 export function textOf(words: Word[]): string {
-  return inReadingOrder(words.map(({ text }) => text).join(' ')).normalize('NFC');
+  const line = inReadingOrder(words.map(({ text }) => text).join(' '));
+  // Many fonts set a danda so far from its word that a space is seen there.
+  return line.replace(/ ।/g, '।').normalize('NFC');
 }
 
 /** The mean chance of the symbols. */
