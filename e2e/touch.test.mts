@@ -34,7 +34,7 @@ test('one tap speaks a mode’s name; a double tap or a key starts it once', asy
 test('with a screen reader, one activation starts a mode, and focus replaces the spoken title', async (t) => {
   const app = await openConnected(t, { standIns: { watches: { screenReader: true } } });
   const moves = await app.inPage(({ watches }) => watches.getState().readerMoves);
-  await app.press('Walk');
+  await app.press('Walk, Obstacles ahead');
   await app.page.waitForFunction(
     (before) => window.myna.watches.getState().readerMoves > before,
     moves,

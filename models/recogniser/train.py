@@ -28,7 +28,7 @@ def make_optimiser(network: Recogniser, rate: float) -> Soap:
     gates = [named.pop(name) for name in list(named) if ".weight_" in name]
     kernels = [named.pop(name) for name in list(named) if name.startswith("shapes")]
     # The rates follow the sizes of the weights, which differ fiftyfold.
-    groups = [
+    groups: list[dict[str, object]] = [
         {"params": gates, "blocks": 4},
         {"params": kernels, "lr": rate / 5},
         {"params": [named.pop("classes.weight")], "lr": rate * 4},

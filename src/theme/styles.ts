@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CORNER, STROKE } from './metrics';
 import { type Palette, PALETTES } from './palettes';
 
 export const PaletteContext = createContext<Palette>(PALETTES.navy);
@@ -18,5 +19,15 @@ export function paletteStyles<T extends StyleSheet.NamedStyles<T>>(
   );
   return function useStyles() {
     return sheets.get(usePalette()) as T;
+  };
+}
+
+/** The surface of every row, card and field. */
+export function outlinedCard({ border, card }: Palette) {
+  return {
+    borderRadius: CORNER.lg,
+    borderWidth: STROKE,
+    borderColor: border,
+    backgroundColor: card,
   };
 }

@@ -3,8 +3,8 @@ import { TextInput, View } from 'react-native';
 
 import { scriptRuns } from '@/i18n/scripts';
 import { fontFor } from '@/theme/fonts';
-import { CORNER, GAP, STROKE, TARGET, TEXT_SIZES } from '@/theme/metrics';
-import { paletteStyles } from '@/theme/styles';
+import { GAP, STROKE, TARGET, TEXT_SIZES } from '@/theme/metrics';
+import { outlinedCard, paletteStyles } from '@/theme/styles';
 
 import { useLive, useMyna, useWords } from '../context';
 import { Icon } from '../primitives/Icon';
@@ -68,10 +68,7 @@ const useStyles = paletteStyles((palette) => ({
     paddingHorizontal: GAP.lg,
     fontSize: TEXT_SIZES.body,
     color: palette.text,
-    borderRadius: CORNER.lg,
-    borderWidth: STROKE,
-    borderColor: palette.border,
-    backgroundColor: palette.card,
+    ...outlinedCard(palette),
   },
   current: {
     borderColor: palette.accent,

@@ -2,8 +2,8 @@ import { type GestureResponderEvent, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
-import { CORNER, GAP, STROKE } from '@/theme/metrics';
-import { paletteStyles } from '@/theme/styles';
+import { GAP } from '@/theme/metrics';
+import { outlinedCard, paletteStyles } from '@/theme/styles';
 
 import { useLive, useMyna, useWords } from '../context';
 import { IconTile } from '../primitives/Icon';
@@ -65,10 +65,7 @@ const useStyles = paletteStyles((palette) => ({
     alignItems: 'center',
     gap: GAP.md,
     padding: GAP.md,
-    borderRadius: CORNER.lg,
-    borderWidth: STROKE,
-    borderColor: palette.border,
-    backgroundColor: palette.card,
+    ...outlinedCard(palette),
   },
   running: { borderColor: palette.accent },
   words: { flex: 1, alignItems: 'flex-start', gap: GAP.xs },

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Face } from '@/theme/fonts';
 import type { IconName } from '@/theme/icons';
 import { CORNER, GAP, STROKE } from '@/theme/metrics';
-import { paletteStyles } from '@/theme/styles';
+import { outlinedCard, paletteStyles } from '@/theme/styles';
 
 import { useLargeText } from '../context';
 import { Icon, IconTile } from './Icon';
@@ -94,10 +94,7 @@ const useStyles = paletteStyles((palette) => ({
     alignItems: 'center',
     gap: GAP.md,
     padding: GAP.md,
-    borderRadius: CORNER.lg,
-    borderWidth: STROKE,
-    borderColor: palette.border,
-    backgroundColor: palette.card,
+    ...outlinedCard(palette),
   },
   chosen: { borderColor: palette.accent, backgroundColor: palette.tint },
   words: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
