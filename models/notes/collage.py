@@ -8,6 +8,9 @@ from numpy.random import Generator
 
 from notes.photos import Outline, Photo, to_pixels
 
+# How much red, green and blue each ink lets through.
+PENS = [(0.25, 0.45, 0.85), (0.45, 0.35, 0.85), (0.3, 0.3, 0.35), (0.9, 0.35, 0.4)]
+
 
 class Pool:
     """Draws photographs so that a large source does not drown a small one."""
@@ -73,8 +76,13 @@ def scenery(rng: Generator, pool: Pool, size: int) -> np.ndarray:
         whole = to_pixels(photo.rgb.shape[1], photo.rgb.shape[0])
         scale = rng.uniform(0.2, 0.45) if photo.outline else rng.uniform(0.3, 1)
         view = whole @ move(scale, quarter_turn(rng), rng.uniform(scale - 1, 1 - scale, 2))
+        if rng.random() < 0.4:
+            # In a frame with no note, the finder closes in on some small, slanted detail.
+            view = view @ move(rng.uniform(0.15, 0.7, 2), any_turn(rng), rng.uniform(-0.4, 0.4, 2))
         if not photo.outline or not cut(photo.outline.hull, view @ move(1.15), 12).any():
-            return cut(photo.rgb, view, size)
+            rgb = cut(photo.rgb, view, size)
+            # The photographs show few places, so their colours are shuffled into more.
+            return rgb.take(rng.integers(3, size=3), 2) if rng.random() < 0.25 else rgb
 
 
 def add_fingers(rng: Generator, rgb: np.ndarray) -> np.ndarray:
@@ -89,3 +97,14 @@ def add_fingers(rng: Generator, rgb: np.ndarray) -> np.ndarray:
     skin = rng.uniform(0.25, 0.85) * np.array([1, rng.uniform(0.64, 0.78), rng.uniform(0.5, 0.66)])
     rounded = cv2.blur(mask, (size // 8, size // 8)) // 2 + 127
     return paste(cv2.transform(cv2.merge([rounded] * 3), np.diag(skin)), rgb, mask)
+
+
+def add_scribble(rng: Generator, rgb: np.ndarray) -> np.ndarray:
+    """Notes in use are often written on, and are no less valid for it."""
+    size = len(rgb)
+    strokes = rng.normal(0, 0.035, (int(rng.integers(6, 20)), 2)) + rng.normal(0, 0.012, 2)
+    path = (size * (rng.uniform(0.25, 0.75, 2) + strokes.cumsum(0))).astype(np.int32)
+    mask = np.zeros((size, size), np.uint8)
+    cv2.polylines(mask, [path], False, int(rng.integers(120, 256)), int(rng.integers(1, 3)))
+    pen = PENS[rng.integers(len(PENS))]
+    return paste(cv2.transform(rgb, np.diag(pen)), rgb, mask)

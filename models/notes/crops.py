@@ -12,6 +12,7 @@ from notes.camera import photograph, smooth_field
 from notes.collage import (
     Pool,
     add_fingers,
+    add_scribble,
     any_turn,
     cut,
     move,
@@ -24,12 +25,13 @@ from notes.photos import CLASSES, DESIGNS, OLD_DESIGNS, Outline, Photo
 
 SIZE = 160
 SHARES = {
-    **dict.fromkeys(DESIGNS, 0.055),
-    **dict.fromkeys(OLD_DESIGNS, 0.08),
-    "other note": 0.055,
-    "recoloured": 0.13,
+    **dict.fromkeys(DESIGNS, 0.044),
+    **dict.fromkeys(OLD_DESIGNS, 0.078),
+    "other note": 0.07,
+    "recoloured": 0.145,
+    "smeared": 0.025,
     "overlapping": 0.02,
-    "none": 0.09,
+    "none": 0.12,
 }
 # Tints are (Cr, Cb) over brightness. A smaller change than this could be the lighting.
 LEAST_RECOLOURING = 0.1
@@ -64,6 +66,19 @@ def retint(
     return paste(tinted, rgb, (cv2.blur(paper, (9, 9)) * uneven).astype(np.uint8))
 
 
+def reink(rng: Generator, rgb: np.ndarray, paper: np.ndarray) -> np.ndarray:
+    """Prints a part of the design in an ink of another colour."""
+    grey = cv2.cvtColor(rgb, cv2.COLOR_RGB2GRAY)
+    ink = cv2.morphologyEx(grey, cv2.MORPH_BLACKHAT, np.ones((31, 31), np.uint8)) * (paper / 255)
+    part = (3 * smooth_field(rng, SIZE, 5) + 0.5).clip(0, 1)
+    cover = (255 * part * (ink / (np.percentile(ink, 85) + 1)).clip(0, 1)).astype(np.uint8)
+    overall = tint_of(rgb, paper)
+    red, blue = tint_of(rgb, cover // 128) - overall
+    hue = np.arctan2(blue, red) + rng.uniform(1, 2 * np.pi - 1)
+    tint = overall + rng.uniform(0.16, 0.3) * np.array([np.cos(hue), np.sin(hue)])
+    return paste(retint(rng, rgb, paper, tint, 0), rgb, cover)
+
+
 class Crops:
     def __init__(self, photos: list[Photo]) -> None:
         self.everything = Pool(photos)
@@ -74,11 +89,14 @@ class Crops:
             if kind in DESIGNS
         }
 
+    def any_tint(self, rng: Generator) -> np.ndarray:
+        return self.tints[rng.choice(DESIGNS + OLD_DESIGNS)] + rng.normal(0, 0.04, 2)
+
     def wrong_tint(self, rng: Generator, design: str, own: np.ndarray) -> np.ndarray:
         # A faded note is still itself, so stay clear of the paler tint too.
         right = np.array([own, self.tints[design], 0.6 * self.tints[design]])
         while True:
-            tint = self.tints[rng.choice(DESIGNS + OLD_DESIGNS)] + rng.normal(0, 0.035, 2)
+            tint = self.any_tint(rng)
             alike = tint @ right[1] > 0.9 * np.linalg.norm(tint) * np.linalg.norm(right[1])
             if not alike and np.linalg.norm(right - tint, axis=1).min() > LEAST_RECOLOURING:
                 return tint
@@ -88,13 +106,19 @@ class Crops:
         view = framing(rng, outline)
         crop, paper = cut(rgb, view, SIZE), cut(outline.paper, view, SIZE)
         own = tint_of(crop, paper)
-        if recolour:
+        if recolour and rng.random() < 0.4:
+            crop = reink(rng, crop, paper)
+        elif recolour:
             crop = retint(rng, crop, paper, self.wrong_tint(rng, kind, own), rng.normal(0, 1.2))
         elif kind == "other note" and rng.random() < 0.6:
-            crop = retint(rng, crop, paper, rng.normal(0, 0.08, 2), any_turn(rng))
+            crop = retint(rng, crop, paper, self.any_tint(rng), any_turn(rng))
         elif rng.random() < 0.5:
             # True notes are retouched too, or the retouching alone would give the others away.
-            crop = retint(rng, crop, paper, own + rng.normal(0, 0.015, 2), rng.normal(0, 0.12))
+            # A camera's white balance pulls a note that fills its view towards grey.
+            tint = own * rng.uniform(0.25, 1.15) + rng.normal(0, 0.015, 2)
+            crop = retint(rng, crop, paper, tint, rng.normal(0, 0.12))
+        if rng.random() < 0.2:
+            crop = add_scribble(rng, crop)
         if rng.random() < 0.35:
             crop = paste(crop, scenery(rng, self.everything, SIZE), cut(outline.hull, view, SIZE))
         return crop
@@ -108,17 +132,25 @@ class Crops:
         return paste(self.note(rng, values[0]), self.note(rng, values[1]), half)
 
     def draw(self, rng: Generator) -> tuple[np.ndarray, np.ndarray]:
-        """A crop, and its place in CLASSES."""
-        kind = rng.choice(list(SHARES), p=list(SHARES.values()))
+        """A crop, and the places in CLASSES of its kind and of the design printed on it."""
+        kind = design = rng.choice(list(SHARES), p=list(SHARES.values()))
         if kind == "none":
             crop = scenery(rng, self.pools[kind] if rng.random() < 0.5 else self.everything, SIZE)
+            if rng.random() < 0.3:
+                whole = np.full((SIZE, SIZE), 255, np.uint8)
+                crop = retint(rng, crop, whole, self.any_tint(rng), any_turn(rng))
         elif kind == "recoloured":
             design = rng.choice(OLD_DESIGNS if rng.random() < 0.65 else DESIGNS)
             kind, crop = "other note", self.note(rng, design, recolour=True)
         elif kind == "overlapping":
-            kind, crop = "other note", self.overlapping(rng)
+            kind = design = "other note"
+            crop = self.overlapping(rng)
+        elif kind == "smeared":
+            # Only the colour is left, and a guess from that is how wrong values come about.
+            kind = design = "other note"
+            crop = cv2.GaussianBlur(self.note(rng, rng.choice(DESIGNS)), (0, 0), rng.uniform(6, 12))
         else:
             crop = self.note(rng, kind)
         if rng.random() < 0.25:
             crop = add_fingers(rng, crop)
-        return photograph(rng, crop), np.array(CLASSES.index(kind))
+        return photograph(rng, crop), np.array([CLASSES.index(kind), CLASSES.index(design)])

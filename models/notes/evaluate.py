@@ -5,8 +5,10 @@ import json
 from collections import Counter, defaultdict
 from pathlib import Path
 
-from notes.graphs import FINDER_FILE, READER_FILE, SPOKEN
+from notes.graphs import FINDER_FILE, READER_FILE
 from objects.picture import open_graph, read_image
+
+SPOKEN = 0.6
 
 
 def main() -> None:

@@ -8,15 +8,15 @@ from notes import crops, scenes
 from notes.geometry import centres, crop_of, strongest_patch
 from notes.networks import MASK_STRIDE, Finder, Reader
 from notes.photos import CLASSES
+from objects.graph import log_odds
 from objects.picture import resample, size_of
 
 FINDER_FILE = "things-note-finder.onnx"
 READER_FILE = "things-note-reader.onnx"
 VALUES = [10, 20, 50, 100, 200, 500, 2000]
 WHOLE_FRAME = 224
-# The app speaks at a confidence of 0.6. That is put where the turned views agree this well.
-SPOKEN = 0.6
-AGREEMENT = 0.6
+# In log odds: notes are far rarer before the glasses than in training.
+RARITY = 2.0
 
 
 def region(
@@ -44,16 +44,16 @@ class FinderGraph(nn.Module):
         mask, anywhere = self.finder(rgb.reshape(1, 3, size, size))
         cells = size // MASK_STRIDE
         crop = reach[:, None] * crop_of(strongest_patch(mask.sigmoid(), cells), cells)
-        return anywhere.sigmoid(), torch.cat([crop[:, :2], crop[:, 2:] + centre[:, None]], 1)
+        return anywhere, torch.cat([crop[:, :2], crop[:, 2:] + centre[:, None]], 1)
 
     def forward(self, image: Tensor) -> tuple[Tensor, Tensor, Tensor]:
-        _, rough = self.look(image, torch.zeros(2), torch.ones(2), WHOLE_FRAME)
+        from_afar, rough = self.look(image, torch.zeros(2), torch.ones(2), WHOLE_FRAME)
         # A far note covers only a few cells, so look again from nearer.
         around = 1.4 * rough[:, :2].abs().sum(1) + 0.05
-        glimpse, crop = self.look(image, rough[:, 2], around, scenes.SIZE)
+        from_near, crop = self.look(image, rough[:, 2], around, scenes.SIZE)
         reach = 0.9 * crop[:, :2].abs().sum(1)
         corners = torch.cat([crop[:, 2] - reach, crop[:, 2] + reach]).clamp(-1, 1)
-        return glimpse, crop, (corners + 1) / 2
+        return ((from_afar + from_near) / 2).sigmoid(), crop, (corners + 1) / 2
 
 
 class ReaderGraph(nn.Module):
@@ -79,7 +79,8 @@ class ReaderGraph(nn.Module):
         chances = self.reader(self.views(image, crop)).softmax(1).mean(0, keepdim=True)
         worth = [[float(kind.split()[0] == str(value)) for value in VALUES] for kind in CLASSES]
         agreement, best = (chances @ torch.tensor(worth)).max(1)
-        weighted = agreement * (SPOKEN / (1 - SPOKEN)) / (AGREEMENT / (1 - AGREEMENT))
-        presence = (glimpse + 1 - chances[:, CLASSES.index("none")]) / 2
-        confidence = torch.minimum(weighted / (weighted + 1 - agreement), presence)
+        nothing = chances[:, CLASSES.index("none")]
+        # The finder's two looks and the reader's one have an equal say.
+        presence = (log_odds(glimpse) - log_odds(nothing) / 2 - RARITY).sigmoid()
+        confidence = torch.minimum(agreement, presence)
         return torch.tensor(VALUES).int()[best], confidence, presence

@@ -5,7 +5,7 @@ import torch
 from torch import Tensor, nn
 from torch.nn.functional import binary_cross_entropy_with_logits, cross_entropy, interpolate
 
-from notes.photos import CLASSES
+from notes.photos import CLASSES, DESIGNS
 
 MASK_STRIDE = 8
 
@@ -90,8 +90,14 @@ class Reader(Backbone):
     def forward(self, rgb: Tensor) -> Tensor:
         return self.head(self.stages(self.stem(even_light(rgb))).mean((2, 3)))
 
-    def loss(self, rgb: Tensor, kinds: Tensor) -> Tensor:
-        return cross_entropy(self(rgb), kinds, label_smoothing=0.03)
+    def loss(self, rgb: Tensor, truths: Tensor) -> Tensor:
+        scores, (kinds, designs) = self(rgb), truths.T
+        # Naming the design under false colours teaches the print, where colour alone would do.
+        disguised = kinds != designs
+        by_print = cross_entropy(
+            scores[disguised, : len(DESIGNS)], designs[disguised], reduction="sum"
+        )
+        return cross_entropy(scores, kinds, label_smoothing=0.03) + 0.7 * by_print / len(kinds)
 
 
 def as_batch(pictures: Tensor) -> Tensor:

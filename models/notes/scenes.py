@@ -48,7 +48,7 @@ class Scenes:
         rgb, outline = self.notes.note(rng)
         view = framing(rng, outline)
         frame, mask = cut(rgb, view, SIZE), cut(outline.hull, view, SIZE)
-        back = scenery(rng, self.empty if rng.random() < 0.5 else self.everything, SIZE)
+        back = scenery(rng, self.empty if rng.random() < 0.6 else self.everything, SIZE)
 
         setting = rng.random()
         if setting < 0.3:
@@ -57,12 +57,12 @@ class Scenes:
             frame = paste(frame, back, cut(np.full_like(outline.hull, 255), view, SIZE))
 
         content = rng.random()
-        if content < 0.2:
+        if content < 0.3:
             frame = back
-        elif content < 0.33:
+        elif content < 0.43:
             covered = cut(cv2.dilate(outline.hull, np.ones((21, 21), np.uint8)), view, SIZE)
             frame = paste(scenery(rng, self.empty, SIZE), frame, covered)
-        if content < 0.33:
+        if content < 0.43:
             mask[:] = 0
         if rng.random() < 0.15 and not 0 < mask.mean() < 60:
             frame = add_fingers(rng, frame)

@@ -19,6 +19,10 @@ SMALL_DOUBT = 0.6
 IN_USE = [i for i in range(91) if i not in {0, 12, 26, 29, 30, 45, 66, 68, 69, 71, 83}]
 
 
+def log_odds(chance: Tensor) -> Tensor:
+    return ((chance + 1e-6) / (1 - chance + 1e-6)).log()
+
+
 def duplicates(corners: Tensor, labels: Tensor) -> Tensor:
     """1 for each box that shows the same thing as an earlier, surer one."""
     near = torch.maximum(corners[:, None, :2], corners[None, :, :2])
@@ -48,7 +52,6 @@ class ObjectGraph(nn.Module):
         labels, (centres, sizes) = labels[order].int(), boxes[order].split(2, 1)
         corners = torch.cat([centres - sizes / 2, centres + sizes / 2], 1).clamp(0, 1)
 
-        odds = ((chances + 1e-6) / (1 - chances + 1e-6)).log()
         doubt = EXCESS_LOG_ODDS - SMALL_DOUBT * (sizes.prod(1) / SMALL).clamp(1e-6, 1).log()
-        confidences = (odds - doubt).sigmoid() * (1 - duplicates(corners, labels))
+        confidences = (log_odds(chances) - doubt).sigmoid() * (1 - duplicates(corners, labels))
         return labels, confidences, corners
