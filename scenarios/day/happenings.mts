@@ -67,7 +67,7 @@ export function happenings(world, { random, pick }, watcher) {
       const talking = () => app.speech.saidSince(clock.now() - 450).length;
       if (talking() && chance(0.9)) void app.listen();
       await clock.advance(500);
-      if (phrase === 'yes') watcher.noteConsent();
+      watcher.notePhrase(phrase);
       recogniser.say(phrase);
       await clock.advance(0);
     }

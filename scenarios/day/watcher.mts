@@ -76,10 +76,6 @@ export function createWatcher(world) {
     ),
   );
 
-  world.recogniser.port.onEvent(({ alternatives }) => {
-    if (/repeat|next line/.test(alternatives?.[0])) replayAskedAt = clock.now();
-  });
-
   // Bytes still on a cable that is pulled, or a port that is closed, never reached the app.
   app.link.events.on('obstacle', ({ type }) =>
     warnings.forEach((warning) => (warning.arrived ||= warning.type === type)),
@@ -109,9 +105,12 @@ export function createWatcher(world) {
     seen,
     check,
 
-    noteConsent() {
+    /** Called just before the wearer says it. */
+    notePhrase(phrase) {
+      if (/repeat|next line/.test(phrase)) replayAskedAt = clock.now();
       const { open } = stores.question.getState();
-      if (open) consents.push({ text: render(open.text, app.t), at: clock.now() });
+      if (open && phrase === 'yes')
+        consents.push({ text: render(open.text, app.t), at: clock.now() });
     },
 
     /** Sends an obstacle that is surely new, and holds the app to warning of it. */
