@@ -61,7 +61,7 @@ export async function openPage(
   tools: Tools,
 ): Promise<Page | { problem: ReturnType<typeof whyUnreadable> }> {
   const { glance, recognise, pace } = tools;
-  if (found.every((strip) => spanOf(strip) < 1)) return { problem: null };
+  if (found.every((strip) => spanOf(strip) < 0.7)) return { problem: null };
   let strips = ranked(found, evidenceOf);
   const { upsideDown, shares } = await findWayUp(strips.slice(0, SAMPLED), glance, recognise);
   if (upsideDown) strips = strips.map(turnedOver);

@@ -14,6 +14,7 @@ const TRUSTED = 0.88;
 const LEGIBLE = 0.65;
 const CLEAR_LINE = 0.7;
 const CLEAR_NUMBER = 0.8;
+const BARS_AND_RINGS = /^[1Iil0Oo०\s\p{P}]*$/u;
 
 export interface Cell {
   strip: Strip;
@@ -32,8 +33,11 @@ function certaintyOf(words: Word[]): number {
 }
 
 /** Enough to believe that there is writing in view, and not a fence or a row of windows. */
-export function provesWriting({ height }: Strip, words: Word[]): boolean {
+export function provesWriting({ height, chance }: Strip, words: Word[]): boolean {
   if (height < TINY_PRINT) return false;
+  if (lettersIn(words) === 2) {
+    return chance > 0.87 && certaintyOf(words) > 0.9 && !BARS_AND_RINGS.test(textOf(words));
+  }
   const needed = height < SMALL_PRINT ? CLEAR_LINE : 0.4;
   return lettersIn(words) >= 3 && confidenceOf(words) >= TRUSTED && certaintyOf(words) >= needed;
 }
