@@ -16,7 +16,9 @@ READER_FILE = "things-note-reader.onnx"
 VALUES = [10, 20, 50, 100, 200, 500, 2000]
 WHOLE_FRAME = 224
 # In log odds: notes are far rarer before the glasses than in training.
-RARITY = 2.0
+RARITY = 3.5
+# A wrong value costs more than silence, so the reader's 0.7 becomes the 0.6 that is spoken.
+CAUTION = 0.44
 
 
 def region(
@@ -82,5 +84,5 @@ class ReaderGraph(nn.Module):
         nothing = chances[:, CLASSES.index("none")]
         # The finder's two looks and the reader's one have an equal say.
         presence = (log_odds(glimpse) - log_odds(nothing) / 2 - RARITY).sigmoid()
-        confidence = torch.minimum(agreement, presence)
+        confidence = torch.minimum((log_odds(agreement) - CAUTION).sigmoid(), presence)
         return torch.tensor(VALUES).int()[best], confidence, presence

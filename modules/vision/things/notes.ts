@@ -10,7 +10,7 @@ export const NOTE_FINDER = 'things-note-finder';
 export const NOTE_READER = 'things-note-reader';
 
 /** Most frames hold nothing like a note, and are spared the closer look. */
-const WORTH_READING = 0.02;
+const WORTH_READING = 0.1;
 const LIKELY = 0.5;
 
 /** The finder's `glimpse` (the chance of a note), `crop` and `box`. */
