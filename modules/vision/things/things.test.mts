@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { test } from 'node:test';
 
 import sharp from 'sharp';
@@ -11,13 +10,11 @@ import { isSure } from '@/modes/things/sightings';
 import { createWasmHost } from '../../../scripts/bench/wasmHost';
 import { createEngine, type Engine } from '../engine';
 import type { Pixels, VisionHost } from '../host';
+import { createNodeHost } from '../nodeHost';
 import { findNote, findObjects, loadThings } from '.';
 import { boxAt } from './boxes';
 import LABELS from './labels.json';
 import { locateNote, readNote } from './notes';
-
-// Imported from an ES module, it would get a wrong __dirname from tsx on Node 20.
-const { createNodeHost } = createRequire(import.meta.url)('../nodeHost');
 
 const SCENES = 'dev/scenes';
 const host: VisionHost = createNodeHost();

@@ -5,6 +5,8 @@ import { isSure } from './sightings';
 const AGREEING_FRAMES = 2;
 const GAP_FRAMES = 2;
 const UNCLEAR_FRAMES = 4;
+/** Clutter can look a little like a note for good, so that no gap is ever sure. */
+const DOUBTFUL_GAP_FRAMES = 6;
 const SURELY_ABSENT = 0.2;
 const SURELY_PRESENT = 0.8;
 
@@ -18,6 +20,8 @@ type NoteNews =
 export function createNoteTracker() {
   let spoken: number | null = null;
   let advised = false;
+  let faintFrames = 0;
+  let mayHaveLeft = false;
   let streak: { of: number | 'gap' | 'unclear' | 'unsure'; length: number } = {
     of: 'unsure',
     length: 0,
@@ -29,10 +33,14 @@ export function createNoteTracker() {
     const seen = note && isSure(note) ? note.value : look;
     streak = { of: seen, length: seen === streak.of ? streak.length + 1 : 1 };
 
-    if (typeof seen === 'number' && seen !== spoken) {
+    faintFrames = presence < 0.5 ? faintFrames + 1 : 0;
+    mayHaveLeft ||= faintFrames >= DOUBTFUL_GAP_FRAMES;
+
+    if (typeof seen === 'number' && (seen !== spoken || mayHaveLeft)) {
       if (streak.length < AGREEING_FRAMES) return { kind: 'pending' };
       const afterGap = spoken === null;
       spoken = seen;
+      mayHaveLeft = false;
       return { kind: 'note', value: seen, afterGap };
     }
     if (seen === 'gap' && streak.length === GAP_FRAMES) {
