@@ -8,7 +8,7 @@ import type { Read, Word } from './words';
 export type Column = Placed[];
 
 /** The clear lane between two columns, along `x + lean * y`. */
-export interface Gutter {
+interface Gutter {
   x: number;
   lean: number;
   width: number;

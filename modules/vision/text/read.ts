@@ -1,7 +1,7 @@
 import type { Framing } from './crop';
 import { bestOf } from './lists';
 import type { Recognise, Recogniser } from './recognise';
-import type { Reach, Strip } from './strip';
+import { type Reach, spanOf, type Strip } from './strip';
 import { SURE } from './trust';
 import { vote } from './vote';
 import { confidenceOf, isNumber, lettersIn, type Word } from './words';
@@ -13,6 +13,8 @@ const SECOND_LOOKS = [
 /** For condensed, wide and outlined letters. */
 const ODD_TYPE: Partial<Framing>[] = [{ stretch: 1.5 }, { stretch: 0.7 }, { negative: true }];
 const POOR = 0.88;
+/** In line heights. */
+const LONG_LINE = 20;
 const STRAY = /^[^\p{L}\p{N}₹…]+$/u;
 const SETTLED_WORD = 0.75;
 const SETTLED_NUMBER = 0.97;
@@ -27,7 +29,9 @@ async function firstLook(strip: Strip, recognisers: Recogniser[], recognise: Rec
     bestOf(tries, ({ words }) => confidenceOf(words) + 0.1 * Math.log(1 + lettersIn(words)));
 
   for (const recogniser of recognisers) {
-    tries.push({ recogniser, framing: {}, words: await recognise(strip, recogniser) });
+    // Long lines take most of a page's time, and lose next to nothing by being squeezed.
+    const framing = { stretch: spanOf(strip) > LONG_LINE ? 0.88 : 1 };
+    tries.push({ recogniser, framing, words: await recognise(strip, recogniser, framing) });
     if (confidenceOf(best().words) >= SURE) return best();
   }
   const { recogniser } = best();

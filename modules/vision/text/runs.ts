@@ -1,5 +1,5 @@
 import type { Pace } from './pace';
-import type { Tile } from './tiles';
+import { holds, type Tile } from './tiles';
 
 /** The detector marks the core of each line on a grid of cells, this many pixels wide. */
 export const CELL = 2;
@@ -28,12 +28,11 @@ export async function addRuns(
   { own, shown }: Tile,
   pace: Pace,
 ): Promise<void> {
-  const [left, top, width, height] = own.map((pixels) => pixels / CELL);
   for (let at = 0; at < data.length; at += FIELDS) {
     if (at % (FIELDS * RUNS_AT_A_TIME) === 0) await pace();
     const x = data[at] + shown[0] / CELL;
     const y = data[at + 1] + shown[1] / CELL;
-    if (x < left || y < top || x >= left + width || y >= top + height) continue;
+    if (!holds(own, x * CELL, y * CELL)) continue;
     (rows[y] ??= []).push({
       x,
       y,

@@ -7,7 +7,7 @@ import type { Box } from '@/ports/vision';
 
 import { tilesOver } from './tiles';
 
-function holds([left, top, width, height]: Box, [x, y, wide, high]: Box): boolean {
+function encloses([left, top, width, height]: Box, [x, y, wide, high]: Box): boolean {
   return x >= left && y >= top && x + wide <= left + width && y + high <= top + height;
 }
 
@@ -23,9 +23,11 @@ test('each wanted pixel belongs to exactly one tile, and no tile leaves the pict
   const property = fc.property(cuts, cuts, ([left, x, right, lastX], [top, y, bottom, lastY]) => {
     const [width, height] = [lastX + 1, lastY + 1];
     const tiles = tilesOver({ width, height }, [[left, top, right - left + 1, bottom - top + 1]]);
-    assert.equal(tiles.filter(({ own }) => holds(own, [x, y, 1, 1])).length, 1);
+    assert.equal(tiles.filter(({ own }) => encloses(own, [x, y, 1, 1])).length, 1);
     assert.ok(
-      tiles.every(({ own, shown }) => holds(shown, own) && holds([0, 0, width, height], shown)),
+      tiles.every(
+        ({ own, shown }) => encloses(shown, own) && encloses([0, 0, width, height], shown),
+      ),
     );
   });
   fc.assert(property, { seed: 1 });

@@ -14,6 +14,10 @@ export interface Tile {
   shown: Box;
 }
 
+export function holds(box: Box, x: number, y: number): boolean {
+  return x >= box[0] && y >= box[1] && x < box[0] + box[2] && y < box[1] + box[3];
+}
+
 function divide(side: number): [start: number, end: number][] {
   const count = Math.ceil(side / LONGEST_SIDE);
   const step = Math.ceil(side / count / GRID) * GRID;
