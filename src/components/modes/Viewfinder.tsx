@@ -16,11 +16,9 @@ function Found({ outline: { box, label }, picture }: { outline: Outline; picture
   const styles = useStyles();
   const { show } = useWords();
   const corner = { left: share(box[0], picture.width), top: share(box[1], picture.height) };
-  // Above the box where there is room, so that a name does not cover its face.
-  const tagPlace =
-    box[1] > picture.height / 6
-      ? { left: corner.left, bottom: share(picture.height - box[1], picture.height) }
-      : corner;
+  // A tag stands on the box, clear of a face; with no room there, on its lower edge.
+  const edge = box[1] > picture.height / 6 ? box[1] : Math.max(box[1] + box[3], picture.height / 6);
+  const tagPlace = { left: corner.left, bottom: share(picture.height - edge, picture.height) };
 
   return (
     <>
