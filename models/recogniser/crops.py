@@ -126,6 +126,8 @@ def _photograph(rng: Random, picture: np.ndarray, latin: bool, style: Style) -> 
         # Tills print narrow type, and totals at double height or double width.
         stretch = rng.uniform(0.45, 0.9) if rng.random() < 0.88 else rng.uniform(1.4, 1.9)
         per_em /= min(1, stretch)
+    if style == "display" and per_em > 17 and rng.random() < 0.3:
+        stretch = rng.uniform(0.65, 0.9)  # Sign makers squeeze a line until it fits.
     height, width = (max(6, round(side * per_em / EM)) for side in picture.shape)
     softness = rng.uniform(0.15, 0.3 + 0.042 * per_em) * EM / per_em
     picture = cv2.GaussianBlur(picture, (0, 0), softness * rng.uniform(0.8, 1.15), None, softness)
