@@ -26,6 +26,7 @@ export function createLocalVision(host: VisionHost): LocalVision {
   return {
     faceModel: FACE_MODEL,
     async prepare(job) {
+      last = undefined;
       // A model's name starts with its job.
       await engine.free((model) => !model.startsWith(`${job}-`));
       await LOADERS[job](engine);

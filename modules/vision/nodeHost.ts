@@ -31,6 +31,9 @@ export function createNodeHost({
         ? InferenceSession.create(file, {
             intraOpNumThreads: threads,
             interOpNumThreads: 1,
+            // Each would keep, for every model, the memory of the largest picture so far.
+            enableCpuMemArena: false,
+            enableMemPattern: false,
             logSeverityLevel: 3,
           })
         : null;
