@@ -16,7 +16,9 @@ const POOR = 0.88;
 /** In line heights. */
 const LONG_LINE = 20;
 const STRAY = /^[^\p{L}\p{N}₹…]+$/u;
-const SETTLED_WORD = 0.75;
+const SETTLED_WORD = 0.6;
+/** Vowel signs are small and easily lost. */
+const SETTLED_WITH_SIGNS = 0.75;
 const SETTLED_NUMBER = 0.97;
 /** Line heights shown on each side of a word that is read again. */
 const CONTEXT = 1.5;
@@ -43,7 +45,8 @@ async function firstLook(strip: Strip, recognisers: Recogniser[], recognise: Rec
 }
 
 function isSettled(word: Word): boolean {
-  return word.certainty >= (isNumber(word) ? SETTLED_NUMBER : SETTLED_WORD);
+  if (isNumber(word)) return word.certainty >= SETTLED_NUMBER;
+  return word.certainty >= (/\p{M}/u.test(word.text) ? SETTLED_WITH_SIGNS : SETTLED_WORD);
 }
 
 /** The words within `reach`, or null if one lies across either end of it. */
