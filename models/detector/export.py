@@ -33,7 +33,7 @@ def trained(
         file,
         input_names=["pixels"],
         output_names=outputs,
-        dynamic_axes={"pixels": {2: "ph", 3: "pw"}},
+        dynamic_axes={name: {2: f"{name}_h", 3: f"{name}_w"} for name in ["pixels", *outputs]},
         opset_version=18,
         dynamo=False,
     )

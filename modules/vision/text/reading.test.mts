@@ -85,6 +85,11 @@ test('letters a third as high as the frame are read', async () => {
   assert.deepEqual((await read(sign)).texts, ['EXIT']);
 });
 
+test('one small line alone in a 2592×1944 frame is found', async () => {
+  const label = await drawPage(['Exp. 04/2028'], { language: 'eng', width: 2592, em: 11, tilt: 2 });
+  assert.deepEqual((await read(label)).texts, ['Exp. 04/2028']);
+});
+
 test('a bus number of two digits is read', async () => {
   const sign = await drawPage(['42'], { language: 'eng', width: 640, em: 120, tilt: 3 });
   assert.deepEqual((await read(sign)).texts, ['42']);
