@@ -3,6 +3,8 @@ import { adviceFor } from '@/modes/read/aiming';
 import { describeSighting, toSightings } from '@/modes/things/sightings';
 import type { LocalVision, Picture, Script, TextLine, TextSurvey } from '@/ports/vision';
 
+import { GAP } from '../modules/vision/text/words';
+
 const MOST_THINGS = 6;
 const MOST_COMPARED_LINES = 20;
 const MOST_QUOTED_LINES = 3;
@@ -42,7 +44,7 @@ async function largestLines(survey: TextSurvey): Promise<TextLine[]> {
   // The survey's own boxes will not do: the largest may be an arrow or a logo.
   const lines: TextLine[] = [];
   for (let line; lines.length < MOST_COMPARED_LINES && (line = await survey.nextLine());)
-    lines.push(line);
+    if (line.text !== GAP) lines.push(line);
   const sizeOf = ({ box: [, , width, height] }: TextLine) => Math.min(width, height);
   const least = LARGE * Math.max(...lines.map(sizeOf));
   return lines.filter((line) => sizeOf(line) >= least).slice(0, MOST_QUOTED_LINES);
