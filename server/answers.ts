@@ -1,11 +1,10 @@
 import type { Translate } from '@/i18n';
 import { adviceFor } from '@/modes/read/aiming';
-import { describeSighting, toSightings } from '@/modes/things/sightings';
+import { listThings } from '@/modes/things/sightings';
 import type { LocalVision, Picture, Script, TextLine, TextSurvey } from '@/ports/vision';
 
 import { GAP } from '../modules/vision/text/words';
 
-const MOST_THINGS = 6;
 const MOST_COMPARED_LINES = 20;
 const MOST_QUOTED_LINES = 3;
 /** A line is among the largest when it is this tall, as a share of the tallest. */
@@ -56,9 +55,7 @@ export async function describe(
   picture: Picture,
   t: Translate,
 ): Promise<string> {
-  const parts = toSightings(await vision.findObjects(picture), picture.width)
-    .slice(0, MOST_THINGS)
-    .map((sighting) => describeSighting(sighting, true, t));
+  const parts = listThings(await vision.findObjects(picture), picture.width, t);
   const lines = await largestLines(await vision.surveyText(picture, 'auto'));
   if (lines.length) {
     const words = asSentences(lines.map((line) => withWarnings(line, t)));

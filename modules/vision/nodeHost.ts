@@ -15,18 +15,22 @@ interface NodeHostOptions {
   generated?: string;
 }
 
-export function createNodeHost({
-  threads = 1,
+export function findModelFile(
+  model: string,
   generated = join(ASSETS, 'generated'),
-}: NodeHostOptions = {}): VisionHost {
+): string | undefined {
+  return [join(ASSETS, 'models'), generated]
+    .map((folder) => join(folder, `${model}.onnx`))
+    .find(existsSync);
+}
+
+export function createNodeHost({ threads = 1, generated }: NodeHostOptions = {}): VisionHost {
   sharp.concurrency(threads);
   sharp.cache(false);
   return {
     Tensor,
     async open(model) {
-      const file = [join(ASSETS, 'models'), generated]
-        .map((folder) => join(folder, `${model}.onnx`))
-        .find(existsSync);
+      const file = findModelFile(model, generated);
       return file
         ? InferenceSession.create(file, {
             intraOpNumThreads: threads,

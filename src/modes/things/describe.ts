@@ -3,9 +3,7 @@ import type { Basics } from '@/speech';
 
 import type { Remote } from '../remote';
 import type { Run } from '../run';
-import { describeSighting, toSightings } from './sightings';
-
-const MOST_THINGS = 6;
+import { listThings } from './sightings';
 
 /** Describes a picture online where the wearer allows it; otherwise says why not, and lists it. */
 export async function describe(
@@ -30,9 +28,6 @@ export async function describe(
     reason = t(reply.failure === 'offline' ? 'describe.offline' : `remote.${reply.failure}`);
     if (reply.failure === 'slow' || reply.failure === 'refused') offer = t('remote.tryAgain');
   }
-  const sightings = toSightings(await run.guard(ports.vision.findObjects(picture)), picture.width);
-  const things = sightings
-    .slice(0, MOST_THINGS)
-    .map((sighting) => describeSighting(sighting, true, t));
+  const things = listThings(await run.guard(ports.vision.findObjects(picture)), picture.width, t);
   await tell(reason, things.join(', ') || t('describe.nothing'));
 }

@@ -4,6 +4,7 @@ import type { FoundObject } from '@/ports/vision';
 import { type Position, positionOf } from '../position';
 
 const SPOKEN_CONFIDENCE = 0.6;
+const MOST_LISTED = 6;
 
 export interface Sighting {
   label: string;
@@ -44,4 +45,11 @@ export function describeSighting(
   const thing =
     full && count > 1 ? t(`things:${label}.many`, { count }) : t(`things:${label}.name`);
   return full && together ? t(`position.${position}`, { thing }) : thing;
+}
+
+/** The most prominent things, each with its count and place. */
+export function listThings(objects: FoundObject[], pictureWidth: number, t: Translate): string[] {
+  return toSightings(objects, pictureWidth)
+    .slice(0, MOST_LISTED)
+    .map((sighting) => describeSighting(sighting, true, t));
 }
