@@ -103,3 +103,19 @@ test('everything survives a reload', async (t) => {
     await app.phone.getByText(text).filter({ visible: true }).first().waitFor();
   }
 });
+
+test('a screen that fails says so, and warnings go on until it is tried again', async (t) => {
+  const app = await openConnected(t);
+  await app.say('walk');
+  await app.say('history');
+  await app.shows('History');
+  const show = (items) =>
+    app.inPage((myna, items) => myna.app.stores.history.setState({ items }), items);
+  await show([{ id: '1', kind: 'text', content: 'A page', createdAt: 'no date' }]);
+  await app.heard('This screen could not be shown. Myna is still running.');
+  await app.obstacle('pole', 80);
+  await app.heard('pole, near');
+  await show([]);
+  await app.press('Try again');
+  await app.shows('History');
+});
